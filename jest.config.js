@@ -1,0 +1,36 @@
+const untranspiled = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "nativewind",
+  "lucide-react-native",
+  "@shopify/flash-list",
+  "@iconify-icons",
+  "nanoid",
+  "uuid",
+];
+
+const shared = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  transformIgnorePatterns: [`node_modules/(?!${untranspiled.join("|")})`],
+};
+
+const core = {
+  ...shared,
+  displayName: "core",
+  testMatch: ["<rootDir>/test/core/**/*.test.ts"],
+  transform: { "\\.[jt]s$": ["babel-jest", { configFile: false, presets: ["babel-preset-expo"] }] },
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/test/native/**/*.test.{ts,tsx}"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  transform: { "\\.mjs$": "babel-jest" },
+});
+
+module.exports = { projects: [core, phone("ios"), phone("android")], testTimeout: 60_000 };
