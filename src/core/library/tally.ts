@@ -1,0 +1,37 @@
+import { keyOf, type Case } from "../case/case";
+
+const VALUES = {
+  species: (record) => [record.species],
+  breed: (record) => [record.breed],
+  symptoms: (record) => record.symptoms,
+  diagnostics: (record) => record.diagnostics.map((test) => test.name),
+  diagnoses: (record) => record.diagnoses,
+  tags: (record) => record.tags,
+} satisfies Record<string, (record: Case) => readonly string[]>;
+
+export type TallyField = keyof typeof VALUES;
+
+export interface Tally {
+  key: string;
+  /** The spelling used most. */
+  label: string;
+  count: number;
+}
+
+/** The distinct values in use in one field, most used first. Blank values are left out. */
+export function tally(cases: readonly Case[], field: TallyField): Tally[] {
+  const valuesOf = VALUES[field];
+  const bySpelling = new Map<string, number>();
+  for (const record of cases) {
+    for (const value of valuesOf(record)) bySpelling.set(value, (bySpelling.get(value) ?? 0) + 1);
+  }
+
+  const byKey = new Map<string, Tally>();
+  for (const [spelling, count] of [...bySpelling].sort((a, b) => b[1] - a[1])) {
+    const key = keyOf(spelling);
+    const known = byKey.get(key);
+    if (known) known.count += count;
+    else if (key) byKey.set(key, { key, label: spelling.trim(), count });
+  }
+  return [...byKey.values()].sort((a, b) => b.count - a.count || (a.key < b.key ? -1 : 1));
+}

@@ -1,0 +1,18 @@
+export const common = {
+  appName: "Caseburrow",
+  all: "All",
+  back: "Back",
+  cancel: "Cancel",
+  clear: "Clear",
+  close: "Close",
+  delete: "Delete",
+  done: "Done",
+  edit: "Edit",
+  ok: "OK",
+  save: "Save",
+  undo: "Undo",
+  saveFailed: "Couldn't save — storage may be full",
+  opening: "Opening your notebook…",
+  caseCount_one: "{{count, number}} case",
+  caseCount_other: "{{count, number}} cases",
+} as const;
