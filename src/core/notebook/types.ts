@@ -1,5 +1,6 @@
 import type { Case, CaseContent, Status } from "../case/case";
 import type { CaseForm } from "../case/form";
+import type { Eraser } from "../platform/eraser";
 import type { StudyProgress } from "../study/progress";
 import type { SynonymGroup } from "../synonyms/group";
 import type { Job } from "../work/job";
@@ -33,6 +34,19 @@ export interface NotebookState {
   synonymGroups: readonly SynonymGroup[];
   /** By case id. Empty until `loaded`. */
   study: ReadonlyMap<string, StudyProgress>;
+  /** The last version of each deleted case, latest first. Complete once `loaded`. */
+  deleted: readonly PastVersion[];
+  /** Whether there is any deleted case or earlier version to empty. */
+  hasHistory: boolean;
+  damaged: readonly DamagedRecord[];
+  /** How many changes have not been exported, or null while that is not worth a reminder. */
+  exportReminder: number | null;
+}
+
+/** Stored text that could not be read, and the key it was under. */
+export interface DamagedRecord {
+  key: string;
+  text: string;
 }
 
 /** A deleted or replaced case, kept so that it can be restored. */
@@ -43,8 +57,14 @@ export interface PastVersion {
 
 /** A change to many cases that happens whole or not at all. */
 export interface BatchChange {
-  /** Written as given, over any case with the same id. */
+  /** One per id. Each is written as given, unless that case changes after the call. */
   cases: readonly Case[];
+  /** Added, unless a group with the same terms is there. */
+  synonymGroups?: readonly SynonymGroup[];
+  /** By case id. Taken where it is the later review. */
+  study?: ReadonlyMap<string, StudyProgress>;
+  /** The cases come from a backup, so they do not count towards the export reminder. */
+  exported?: boolean;
 }
 
 export interface BatchReceipt {
@@ -67,6 +87,10 @@ export interface Notebook {
   setStatus(id: string, status: Status): void;
   deleteCase(id: string): PastVersion;
   restore(version: PastVersion): Case;
+  /** The versions that a case had before, latest first. */
+  versionsOf(id: string): PastVersion[];
+  /** Drops every deleted case and earlier version. It needs no free storage. */
+  emptyHistory(): Job<void>;
   applyBatch(change: BatchChange): Job<BatchReceipt>;
 
   saveDraft(caseId: string | null, values: CaseForm): void;
@@ -77,4 +101,10 @@ export interface Notebook {
   saveSynonymGroup(id: string | null, terms: string[]): void;
   deleteSynonymGroup(id: string): void;
   recordStudy(caseId: string, progress: StudyProgress): void;
+
+  markExported(): void;
+  dismissExportReminder(): void;
+  discardDamaged(): void;
+  /** Leaves an empty, loaded notebook that remembers only that the notice was accepted. */
+  eraseAll(eraser: Eraser): void;
 }

@@ -1,0 +1,91 @@
+import type { Case } from "../case/case";
+import type { Job } from "../work/job";
+import { eachInSteps } from "../work/steps";
+import type { CaseList } from "./caseList";
+import { isObject } from "./json";
+import { idsUnder, PREFIXES } from "./keys";
+import type { Records } from "./records";
+import { isInstant, isStoredCase, sameVersion } from "./storedCase";
+import type { PastVersion } from "./types";
+import { ifPossible } from "./upkeep";
+
+export const HISTORY_LIMITS = { days: 30, versions: 10 } as const;
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Whole days, rounded up, for which a version can still be restored. */
+export function daysLeft(version: PastVersion, now: Date): number {
+  const age = Math.max(0, now.getTime() - Date.parse(version.keptAt));
+  return Math.ceil(HISTORY_LIMITS.days - age / DAY_MS);
+}
+
+/** Each case's past versions. A deleted case is one that has past versions and no present one. */
+export interface History {
+  versionsOf(id: string): PastVersion[];
+  /** What a case's history is to hold once this version has joined it. */
+  including(version: PastVersion): PastVersion[];
+  /** Call once a case has changed in storage, saying whether a version was kept. */
+  note(id: string, kept: boolean): void;
+  deleted(): readonly PastVersion[];
+  isEmpty(): boolean;
+  /** Also drops what has expired. */
+  readAll(keys: readonly string[]): Job<void>;
+  empty(keys: readonly string[]): Job<void>;
+}
+
+function isHistoryOf(id: string, value: unknown): value is PastVersion[] {
+  return (
+    Array.isArray(value) &&
+    value.every((item) => isObject(item) && isInstant(item.keptAt) && isStoredCase(item.record, id))
+  );
+}
+
+export function openHistory(records: Records, cases: CaseList, now: () => Date): History {
+  const withHistory = new Set<string>();
+  const deletedById = new Map<string, PastVersion>();
+  let deleted: readonly PastVersion[] | undefined;
+
+  const read = (id: string): PastVersion[] =>
+    records.read(PREFIXES.history + id, (value) => (isHistoryOf(id, value) ? value : undefined)) ??
+    [];
+
+  const isLive = (version: PastVersion): boolean => daysLeft(version, now()) > 0;
+
+  // A restore, an undo or a save that failed halfway leaves a copy of the present version behind.
+  const otherThan = (id: string, record: Case | undefined): PastVersion[] =>
+    read(id).filter((version) => isLive(version) && !sameVersion(version.record, record));
+
+  function note(id: string, kept: boolean): void {
+    if (kept) withHistory.add(id);
+    const [last] = withHistory.has(id) && !cases.get(id) ? read(id).filter(isLive) : [];
+    if (last || deletedById.has(id)) deleted = undefined;
+    if (last) deletedById.set(id, last);
+    else deletedById.delete(id);
+  }
+
+  function drop(id: string): void {
+    records.remove(PREFIXES.history + id);
+    withHistory.delete(id);
+    note(id, false);
+  }
+
+  function expire(id: string): void {
+    const stored = read(id);
+    const live = stored.filter(isLive);
+    note(id, live.length > 0);
+    if (live.length === stored.length) return;
+    ifPossible(() => (live.length > 0 ? records.write(PREFIXES.history + id, live) : drop(id)));
+  }
+
+  return {
+    versionsOf: (id) => otherThan(id, cases.get(id)),
+    including: (version) =>
+      [version, ...otherThan(version.record.id, version.record)].slice(0, HISTORY_LIMITS.versions),
+    note,
+    deleted: () =>
+      (deleted ??= [...deletedById.values()].sort((a, b) => (a.keptAt < b.keptAt ? 1 : -1))),
+    isEmpty: () => withHistory.size === 0,
+    readAll: (keys) => eachInSteps(idsUnder(PREFIXES.history, keys), expire),
+    empty: (keys) => eachInSteps(idsUnder(PREFIXES.history, keys), drop),
+  };
+}
