@@ -4,7 +4,8 @@ import { blankContent, keyOf, type Case } from "@/core/case/case";
 import { dayOf } from "@/core/case/day";
 import { derivedCaseId } from "@/core/case/ids";
 
-import { CATS } from "./notes/cats";
+import { CAT_CONSULTS } from "./notes/catConsults";
+import { CAT_EMERGENCIES } from "./notes/catEmergencies";
 import { DOG_CONSULTS } from "./notes/dogConsults";
 import { DOG_EMERGENCIES } from "./notes/dogEmergencies";
 import { EXOTICS } from "./notes/exotics";
@@ -12,7 +13,15 @@ import { FARM_ANIMALS } from "./notes/farmAnimals";
 import { HORSES } from "./notes/horses";
 import type { Note } from "./notes/note";
 
-const NOTES = [DOG_EMERGENCIES, DOG_CONSULTS, CATS, HORSES, FARM_ANIMALS, EXOTICS].flat();
+const NOTES = [
+  DOG_EMERGENCIES,
+  DOG_CONSULTS,
+  CAT_EMERGENCIES,
+  CAT_CONSULTS,
+  HORSES,
+  FARM_ANIMALS,
+  EXOTICS,
+].flat();
 
 function caseOf({ daysAgo, tests = {}, ...content }: Note, now: Date): Case {
   const id = derivedCaseId(["sample", content.title]);

@@ -2,6 +2,25 @@ import type { Note } from "./note";
 
 export const DOG_EMERGENCIES: Note[] = [
   {
+    title: "Open pyometra",
+    daysAgo: 102,
+    status: "closed",
+    patientName: "Tess",
+    species: "Dog",
+    breed: "Border collie",
+    age: "10 y",
+    sex: "female",
+    weightKg: 18.4,
+    complaint: "Licking her back end",
+    symptoms: ["Vulval discharge", "PU/PD", "Inappetence"],
+    examFindings: "QAR, T 39.1 °C. Purulent discharge. No vomiting.",
+    tests: { Ultrasound: "Thickened, cystic uterus with some fluid" },
+    diagnoses: ["Pyometra"],
+    treatmentPlan: "Ovariohysterectomy.",
+    outcome: "Home the next day.",
+    tags: ["surgery", "reproduction"],
+  },
+  {
     title: "Closed-cervix pyometra",
     daysAgo: 0,
     status: "open",

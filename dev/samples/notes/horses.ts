@@ -2,6 +2,30 @@ import type { Note } from "./note";
 
 export const HORSES: Note[] = [
   {
+    title: "Painful eye after turnout",
+    daysAgo: 335,
+    status: "closed",
+    patientName: "Saffron",
+    species: "Horse",
+    breed: "Arab",
+    age: "11 y",
+    sex: "female",
+    weightKg: 430,
+    complaint: "Left eye shut and streaming",
+    symptoms: ["Squinting", "Ocular discharge"],
+    examFindings: "Miotic pupil, focal corneal oedema. No foreign body behind the third eyelid.",
+    tests: {
+      "Fluorescein stain": "+ve over a 5 mm superficial defect",
+      Cytology: "No hyphae or bacteria",
+    },
+    diagnoses: ["Corneal ulcer"],
+    differentials: ["Recurrent uveitis", "Stromal abscess"],
+    treatmentPlan: "Topical antibiotic and mydriatic, NSAID, fly mask. Restain in 3 days.",
+    outcome: "Healed at day 6.",
+    lessonsLearned: "The nerve block made the whole exam possible.",
+    tags: ["ophthalmology"],
+  },
+  {
     title: "Pelvic flexure impaction",
     daysAgo: 3,
     status: "closed",
