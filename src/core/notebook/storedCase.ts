@@ -67,16 +67,16 @@ export function caseOf(
   return { ...content, id, speciesKey: keyOf(content.species), createdAt, updatedAt };
 }
 
-function listText(content: CaseContent, field: CaseField): string {
-  if (field !== "diagnostics") return JSON.stringify(content[field]);
-  return JSON.stringify(content.diagnostics.map((test) => [test.name, test.result]));
+/** What a case says, without its ids and timestamps. */
+export function contentText(content: CaseContent): string {
+  const rows = content.diagnostics.map((test) => [test.name, test.result]);
+  return JSON.stringify(
+    CONTENT_FIELDS.map((field) => (field === "diagnostics" ? rows : content[field])),
+  );
 }
 
-/** Whether the two read the same, whatever their ids and timestamps. */
 export function sameContent(a: CaseContent, b: CaseContent): boolean {
-  return CONTENT_FIELDS.every(
-    (field) => a[field] === b[field] || listText(a, field) === listText(b, field),
-  );
+  return contentText(a) === contentText(b);
 }
 
 /** A rename keeps `updatedAt`, so that alone does not tell two versions apart. */

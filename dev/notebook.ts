@@ -1,0 +1,73 @@
+// npm run -s notebook -- import|search|similar FILE
+// Imports FILE into an empty notebook in memory through the app's own code, then prints the stored
+// cases, or answers each line of standard input as the Search screen would.
+import { readFile, stat } from "node:fs/promises";
+import { basename } from "node:path";
+import { createInterface } from "node:readline";
+
+import { planBackup } from "@/core/backup/planBackup";
+import { applyImport } from "@/core/import/apply";
+import { FileRefusal, readBytes } from "@/core/import/fileText";
+import { openNotebook } from "@/core/notebook/notebook";
+import { createSearchEngine } from "@/core/search/engine";
+import type { SearchEngine, SearchResults } from "@/core/search/types";
+import { runAtOnce } from "@/core/work/job";
+import { createI18n } from "@/i18n";
+import { describeEntryProblem, describeRefusal } from "@/i18n/backupProblem";
+
+const MAX_HITS = 500;
+
+const { t } = createI18n();
+const memory = new Map<string, string>();
+const notebook = openNotebook({
+  getString: (key) => memory.get(key),
+  set: (key, text) => memory.set(key, text),
+  delete: (key) => memory.delete(key),
+  getAllKeys: () => [...memory.keys()],
+});
+
+async function importFile(path: string): Promise<{ position: number; reason: string }[]> {
+  const file = { uri: path, name: basename(path), size: (await stat(path)).size };
+  const bytes = await readBytes({ read: ({ uri }) => readFile(uri) }, file);
+  const plan = runAtOnce(planBackup(notebook, bytes, new Date()));
+  runAtOnce(applyImport(notebook, plan, "keepNewer"));
+  return plan.incoming.skipped.map(({ position, problem }) => ({
+    position,
+    reason: describeEntryProblem(t, problem),
+  }));
+}
+
+function findSimilar(engine: SearchEngine, id: string): SearchResults {
+  const record = notebook.getCase(id);
+  if (!record) throw new Error(`There is no case ${id}`);
+  return engine.search(engine.similarQuery(record), (other) => other.id !== id);
+}
+
+async function main([verb = "", path]: string[]): Promise<void> {
+  if (!path || !["import", "search", "similar"].includes(verb)) {
+    throw new Error("Usage: npm run -s notebook -- import|search|similar FILE");
+  }
+  const skipped = await importFile(path);
+  const { cases, synonymGroups } = notebook.getState();
+  if (verb === "import") return console.log(JSON.stringify({ cases, skipped }));
+
+  const engine = createSearchEngine();
+  engine.setUserSynonyms(synonymGroups);
+  for (const record of cases) engine.put(record);
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    const results = verb === "search" ? engine.search(line) : findSimilar(engine, line.trim());
+    const hits = results.top(MAX_HITS).map(({ record, score }) => ({ id: record.id, score }));
+    console.log(JSON.stringify(hits));
+  }
+}
+
+function messageOf(error: Error): string {
+  if (!(error instanceof FileRefusal)) return error.message;
+  const { title, cause } = describeRefusal(t, error.code);
+  return `${title}\n${cause}`;
+}
+
+main(process.argv.slice(2)).catch((error: Error) => {
+  console.error(messageOf(error));
+  process.exitCode = 1;
+});

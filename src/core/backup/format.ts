@@ -1,0 +1,2 @@
+export const BACKUP_FORMAT = "case-notebook-backup";
+export const BACKUP_VERSION = 1;
