@@ -3,7 +3,7 @@ import { splitChips, uniqueChips } from "./chips";
 import type { Day } from "./day";
 import { readDecimal } from "./decimal";
 import { checkContent, type CaseProblem, type Checked } from "./rules";
-import { SECTION_FIELDS } from "./sections";
+import { FIELD_ORDER } from "./sections";
 
 /** The editor's state: a case exactly as typed, which may break any rule. */
 export interface CaseForm extends Omit<CaseContent, "weightKg"> {
@@ -17,10 +17,8 @@ export type FormProblem =
   | { field: "weightKg"; code: "weightUnreadable" }
   | { field: "weightKg"; code: "weightAmbiguous"; asDecimal: number; asThousands: number };
 
-const FIELD_ORDER: readonly string[] = Object.values(SECTION_FIELDS).flat();
-
 export function formOf(content: CaseContent): CaseForm {
-  const entries = Object.entries(content).filter(([field]) => FIELD_ORDER.includes(field));
+  const entries = FIELD_ORDER.map((field) => [field, content[field]]);
   const { weightKg, ...typed } = Object.fromEntries(entries) as CaseContent;
   return { ...typed, weightText: weightKg === null ? "" : String(weightKg), pendingChips: {} };
 }
@@ -72,4 +70,9 @@ export function checkForm(form: CaseForm, latestDay: Day): Checked<CaseContent, 
     (a, b) => FIELD_ORDER.indexOf(a.field) - FIELD_ORDER.indexOf(b.field),
   );
   return problems.length > 0 ? { ok: false, problems } : checked;
+}
+
+/** Too much was typed or pasted. That is worth saying at once; other problems wait for Save. */
+export function isOverLimit({ code }: FormProblem): boolean {
+  return ["titleTooLong", "textTooLong", "chipLength", "tooManyChips"].includes(code);
 }

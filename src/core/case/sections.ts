@@ -20,3 +20,10 @@ export function isFilled(content: CaseContent, field: CaseField): boolean {
   if (Array.isArray(value)) return value.length > 0;
   return typeof value === "string" ? value.trim() !== "" : value !== null;
 }
+
+export const FIELD_ORDER: readonly CaseField[] = Object.values(SECTION_FIELDS).flat();
+
+export function sectionOf(field: CaseField): Section {
+  const holds = (section: Section): boolean => SECTION_FIELDS[section].some((own) => own === field);
+  return SECTIONS.find(holds) ?? "basics";
+}

@@ -1,4 +1,5 @@
-import { keyOf, type Case } from "../case/case";
+import { keyOf, type Case, type Status } from "../case/case";
+import { memoised } from "../work/memo";
 
 const VALUES = {
   species: (record) => [record.species],
@@ -18,8 +19,7 @@ export interface Tally {
   count: number;
 }
 
-/** The distinct values in use in one field, most used first. Blank values are left out. */
-export function tally(cases: readonly Case[], field: TallyField): Tally[] {
+function countValues(cases: readonly Case[], field: TallyField): readonly Tally[] {
   const valuesOf = VALUES[field];
   const bySpelling = new Map<string, number>();
   for (const record of cases) {
@@ -34,4 +34,13 @@ export function tally(cases: readonly Case[], field: TallyField): Tally[] {
     else if (key) byKey.set(key, { key, label: spelling.trim(), count });
   }
   return [...byKey.values()].sort((a, b) => b.count - a.count || (a.key < b.key ? -1 : 1));
+}
+
+/** The distinct values in use in one field, most used first. Blank values are left out. */
+export const tally = memoised(countValues);
+
+export function countByStatus(cases: readonly Case[]): Record<Status, number> {
+  const counts = { open: 0, follow_up: 0, closed: 0 };
+  for (const record of cases) counts[record.status] += 1;
+  return counts;
 }

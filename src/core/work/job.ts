@@ -7,6 +7,9 @@ export type Job<Result> = Generator<number, Result, void>;
 /** Leaves room in a 16 ms frame for the step that crosses the line. */
 const SLICE_MS = 12;
 
+/** Progress is rounded, because drawing it after every slice would cost as much as the work. */
+const PROGRESS_STEPS = 25;
+
 export function runAtOnce<Result>(job: Job<Result>): Result {
   for (;;) {
     const step = job.next();
@@ -25,7 +28,7 @@ export async function runInSlices<Result>(
     let step = job.next();
     while (!step.done && Date.now() < deadline) step = job.next();
     if (step.done) return step.value;
-    onProgress?.(step.value);
+    onProgress?.(Math.floor(step.value * PROGRESS_STEPS) / PROGRESS_STEPS);
   }
 }
 

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** The pinned bottom bar. Its buttons wrap onto more lines when text is large. */
+  actions?: ReactNode;
+  /** A `ScrollBody` or a `ListBody`. */
+  children: ReactNode;
+}
+
+/** The frame of every screen. It shrinks for the keyboard, so the bottom bar stays above it. */
+export function Screen({ header, actions, children }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
+    >
+      <View
+        className={header ? "border-b border-hairline bg-surface" : "bg-background"}
+        style={{ paddingTop: insets.top }}
+      >
+        {header ? (
+          <View className="min-h-16 flex-row items-center px-2.5 py-2">{header}</View>
+        ) : null}
+      </View>
+      <View role="main" className="flex-1 bg-background">
+        {children}
+      </View>
+      <View
+        className={actions ? "border-t border-hairline bg-surface" : "bg-background"}
+        style={{ paddingBottom: insets.bottom }}
+      >
+        {actions ? (
+          <View className="flex-row flex-wrap items-center gap-2.5 px-5 py-3">{actions}</View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

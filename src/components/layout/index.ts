@@ -1,0 +1,5 @@
+export { BackButton, Header } from "./Header";
+export { ListBody } from "./ListBody";
+export { Screen } from "./Screen";
+export { ScrollBody } from "./ScrollBody";
+export { WhenLoaded } from "./WhenLoaded";

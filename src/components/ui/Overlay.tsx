@@ -1,0 +1,49 @@
+import { useEffect, type ReactNode } from "react";
+import { Modal, Platform, View } from "react-native";
+
+export interface OverlayProps {
+  title: string;
+  /** Called for the scrim, Android's back and the Escape key. */
+  onClose(): void;
+  /**
+   * Hides the overlay and runs once it has gone. iOS drops a share sheet or a second dialog that
+   * is presented while this one is still leaving.
+   */
+  leaveThen?: () => void;
+  children: ReactNode;
+}
+
+/** The modal layer under dialogs and sheets. It takes focus while mounted, and gives it back. */
+export function Overlay({ title, onClose, leaveThen, children }: OverlayProps): ReactNode {
+  const waitsForDismissal = Platform.OS === "ios";
+  useEffect(() => {
+    if (!waitsForDismissal) leaveThen?.();
+  }, [leaveThen, waitsForDismissal]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={!leaveThen}
+      onRequestClose={onClose}
+      onDismiss={waitsForDismissal ? leaveThen : undefined}
+    >
+      <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+/** Catches a tap outside the panel. Screen readers and keyboards use the panel's own button. */
+export function Scrim({ onPress }: { onPress(): void }): ReactNode {
+  return (
+    <View
+      className="absolute inset-0"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+    />
+  );
+}
