@@ -1,1 +1,20 @@
-export const detail = {} as const;
+export const detail = {
+  title: "Case",
+  seen: "Seen {{day}}",
+  timestamps: "Created {{created}} · Updated {{updated}}",
+  editSection: "Edit {{section}}",
+  casesSharing: "{{name}}, show all cases",
+  noResult: "No result yet",
+  changeStatus: "Change status",
+  statusChanged: "Status changed to {{status}}",
+  findSimilar: "Find similar",
+  more: "More actions",
+  sharePdf: "Share as PDF",
+  versions: "Earlier versions",
+  deleteQuestion: "Delete this case?",
+  deleteNote: "You can restore it for 30 days from Recently deleted, in Settings.",
+  deleted: "Case deleted. You can restore it for 30 days.",
+  restored: "Case restored",
+  another: "Log another case",
+  anotherNote: "With the same date and tags",
+} as const;

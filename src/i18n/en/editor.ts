@@ -1,1 +1,45 @@
-export const editor = {} as const;
+export const editor = {
+  newCase: "New case",
+  editCase: "Edit case",
+  nothingAdded: "Nothing added",
+  usedBefore: "Used before",
+  use: "Use {{value}}",
+  saved: "Case saved",
+  chipHint: "Type, then Return",
+  ageHint: "8 y, 14 weeks…",
+  test: {
+    name: "Test {{number}} name",
+    result: "Test {{number}} result",
+    remove: "Remove test {{number}}",
+    add: "Add test",
+  },
+  leave: {
+    question: "Discard changes?",
+    note: "You can keep them as a draft and resume from Home.",
+    keepDraft: "Keep draft",
+    discard: "Discard",
+    stay: "Keep editing",
+  },
+  draft: {
+    title: "Unsaved draft",
+    untitled: "Untitled case",
+    summary: "{{title}} · {{when}}",
+    resume: "Resume draft",
+    discard: "Discard draft",
+    discardQuestion: "Discard this draft?",
+    discardWarning: "What you typed in it can't be brought back.",
+    replaceQuestion: "Replace your draft?",
+    replaceNote: "The notebook holds one draft at a time, and this one is not saved yet.",
+    replace: "Discard it and continue",
+    saved: "Draft saved",
+    failed: "Draft not saved",
+    changed: {
+      title: "This case has changed since the draft",
+      message: "If you save, the version you replace stays under Earlier versions.",
+    },
+    gone: {
+      title: "This case was deleted",
+      message: "Saving the draft brings it back.",
+    },
+  },
+} as const;

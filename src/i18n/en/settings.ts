@@ -1,1 +1,20 @@
-export const settings = {} as const;
+export const settings = {
+  title: "Settings",
+  onlyCopy: {
+    title: "Your cases are only on this phone",
+    message: "If you lose it, you lose whatever you have not exported.",
+  },
+  groups: { backup: "Backup", spreadsheets: "Spreadsheets", notebook: "Notebook" },
+  importBackup: "Import backup",
+  importBackupDetail: "Add the cases from a backup file",
+  importCsv: "Import a spreadsheet",
+  importCsvDetail: "Bring cases in from a CSV file",
+  caseLog: "Export case log",
+  caseLogDetail: "A CSV or PDF to hand in",
+  synonymsDetail: "Words that search treats as related",
+  renameDetail: "Rename or merge them across all cases",
+  deleted: "Recently deleted",
+  deletedDetail: "Restore a case within 30 days",
+  notice: "View notice",
+  noticeDetail: "What Caseburrow is, and is not",
+} as const;

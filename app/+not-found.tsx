@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { MissingScreen } from "@/components/app/MissingScreen";
+
+export default function NotFound(): ReactNode {
+  return <MissingScreen what="page" />;
+}

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactNode } from "react";
+
+import { MissingScreen } from "@/components/app/MissingScreen";
+import { CaseEditor } from "@/components/editor/CaseEditor";
+import { DraftInTheWay } from "@/components/editor/DraftInTheWay";
+import { dayOf } from "@/core/case/day";
+import { editCase, editDraft, editNewCase, type Editing } from "@/core/case/editing";
+import { SECTIONS } from "@/core/case/sections";
+import type { Draft } from "@/core/notebook/types";
+import { useCase, useNotebook } from "@/stores/notebook";
+
+type Params = { id?: string; section?: string; after?: string; resume?: string };
+
+export default function Editor(): ReactNode {
+  const { id, section, after, resume } = useLocalSearchParams<Params>();
+  const notebook = useNotebook();
+  const record = useCase(id);
+  const previous = useCase(after);
+  const { draft } = notebook.getState();
+
+  const fresh = (): Editing =>
+    record ? editCase(record) : editNewCase(dayOf(new Date()), previous);
+  const resumed = (kept: Draft): Editing =>
+    editDraft(kept, kept.caseId === null ? undefined : notebook.getCase(kept.caseId));
+
+  const [editing, setEditing] = useState(() =>
+    draft ? (resume ? resumed(draft) : null) : fresh(),
+  );
+
+  if (id && !record) return <MissingScreen what="case" />;
+  if (editing) {
+    return <CaseEditor editing={editing} startAt={SECTIONS.find((name) => name === section)} />;
+  }
+  return (
+    draft && (
+      <DraftInTheWay
+        draft={draft}
+        onResume={() => setEditing(resumed(draft))}
+        onDiscarded={() => setEditing(fresh())}
+      />
+    )
+  );
+}

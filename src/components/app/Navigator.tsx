@@ -1,0 +1,36 @@
+import { Stack } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { useWrite } from "@/hooks/useWrite";
+import { useNotebook } from "@/stores/notebook";
+import { usePalette } from "@/theme";
+
+import { NoticeScreen } from "./NoticeScreen";
+
+/** The stack of screens, behind the first-launch notice. */
+export function Navigator(): ReactNode {
+  const notebook = useNotebook();
+  const write = useWrite();
+  const { background } = usePalette();
+  const reducedMotion = useReducedMotion();
+  // Held here too, so that a full store can't keep anyone on the notice.
+  const [accepted, setAccepted] = useState(notebook.getState().settings.noticeAccepted);
+
+  function accept(): void {
+    write(() => notebook.updateSettings({ noticeAccepted: true }));
+    setAccepted(true);
+  }
+
+  if (!accepted) return <NoticeScreen onAccept={accept} />;
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        freezeOnBlur: true,
+        animation: reducedMotion ? "none" : "default",
+        contentStyle: { backgroundColor: background },
+      }}
+    />
+  );
+}

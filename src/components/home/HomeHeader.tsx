@@ -1,0 +1,34 @@
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Search from "lucide-react-native/icons/search";
+import Settings from "lucide-react-native/icons/settings";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useOpen } from "@/hooks/useOpen";
+import { useNotebookState } from "@/stores/notebook";
+
+import { Heading, Icon, IconButton, Text } from "../ui";
+
+export function HomeHeader(): ReactNode {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const total = useNotebookState((state) => state.total);
+  return (
+    <>
+      <View className="ml-2.5 h-11 w-11 items-center justify-center rounded-control bg-action">
+        <Icon icon={NotebookPen} color="action-label" size={23} />
+      </View>
+      <View className="ml-3 flex-1">
+        <Heading variant="title" aria-level={1}>
+          {t("common.appName")}
+        </Heading>
+        <Text variant="meta" className="-mt-1">
+          {total > 0 ? t("home.onDevice", { count: total }) : t("home.tagline")}
+        </Text>
+      </View>
+      <IconButton icon={Search} label={t("search.title")} onPress={() => open("/search")} />
+      <IconButton icon={Settings} label={t("settings.title")} onPress={() => open("/settings")} />
+    </>
+  );
+}
