@@ -1,0 +1,13 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const repository = path.dirname(__dirname);
+const config = { ...getDefaultConfig(__dirname), watchFolders: [repository] };
+
+module.exports = withNativeWind(config, {
+  input: path.join(repository, "global.css"),
+  configPath: path.join(repository, "tailwind.config.js"),
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,46 @@
+import type { Page } from "@playwright/test";
+
+import type { Case } from "@/core/case/case";
+import { openNotebook } from "@/core/notebook/notebook";
+import type { Notebook } from "@/core/notebook/types";
+import { runAtOnce } from "@/core/work/job";
+
+import { createMapStore } from "./standIns/mapStore";
+
+const ENTRIES_AT_A_TIME = 2000;
+
+/** What the store holds once the app has taken in these cases and the notice is accepted. */
+export function entriesFor(
+  cases: readonly Case[],
+  prepare?: (notebook: Notebook) => void,
+): [string, string][] {
+  const entries = new Map<string, string>();
+  const notebook = openNotebook(createMapStore(entries));
+  notebook.updateSettings({ noticeAccepted: true });
+  runAtOnce(notebook.applyBatch({ cases, exported: true }));
+  prepare?.(notebook);
+  return [...entries];
+}
+
+/** Fills the preview's store before it is opened, for tests, screenshots and the benchmark. */
+export async function seedBrowser(page: Page, entries: [string, string][]): Promise<void> {
+  await page.route("**/blank", (route) => route.fulfill({ contentType: "text/html", body: "" }));
+  await page.goto("/blank");
+  await page.unroute("**/blank");
+  for (let start = 0; start < entries.length; start += ENTRIES_AT_A_TIME) {
+    await page.evaluate(
+      (json) =>
+        new Promise((resolve) => {
+          const opening = indexedDB.open("caseburrow");
+          opening.onupgradeneeded = () => opening.result.createObjectStore("entries");
+          opening.onsuccess = () => {
+            const writing = opening.result.transaction("entries", "readwrite");
+            for (const [key, text] of JSON.parse(json))
+              writing.objectStore("entries").put(text, key);
+            writing.oncomplete = () => resolve(null);
+          };
+        }),
+      JSON.stringify(entries.slice(start, start + ENTRIES_AT_A_TIME)),
+    );
+  }
+}
