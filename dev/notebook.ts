@@ -5,15 +5,33 @@ import { readFile, stat } from "node:fs/promises";
 import { basename } from "node:path";
 import { createInterface } from "node:readline";
 
+import type { TFunction } from "i18next";
+
 import { planBackup } from "@/core/backup/planBackup";
 import { applyImport } from "@/core/import/apply";
 import { FileRefusal, readBytes } from "@/core/import/fileText";
+import type { ImportPlan } from "@/core/import/plan";
+import type { ConflictRule } from "@/core/import/types";
 import { openNotebook } from "@/core/notebook/notebook";
 import { createSearchEngine } from "@/core/search/engine";
 import type { SearchEngine, SearchResults } from "@/core/search/types";
+import { planSheet, SHEET_RULE } from "@/core/spreadsheet/planSheet";
+import { readSheet } from "@/core/spreadsheet/readSheet";
+import { SheetRefusal } from "@/core/spreadsheet/refusal";
 import { runAtOnce } from "@/core/work/job";
 import { createI18n } from "@/i18n";
 import { describeEntryProblem, describeRefusal } from "@/i18n/backupProblem";
+import {
+  columnLabel,
+  describeDoubts,
+  describeRowProblem,
+  describeSheetRefusal,
+} from "@/i18n/sheetProblem";
+
+interface Skipped {
+  position: number;
+  reason: string;
+}
 
 const MAX_HITS = 500;
 
@@ -26,15 +44,37 @@ const notebook = openNotebook({
   getAllKeys: () => [...memory.keys()],
 });
 
-async function importFile(path: string): Promise<{ position: number; reason: string }[]> {
-  const file = { uri: path, name: basename(path), size: (await stat(path)).size };
-  const bytes = await readBytes({ read: ({ uri }) => readFile(uri) }, file);
-  const plan = runAtOnce(planBackup(notebook, bytes, new Date()));
-  runAtOnce(applyImport(notebook, plan, "keepNewer"));
+const isSpreadsheet = (path = ""): boolean => /\.(?:[ct]sv|xls[xm]?|ods|numbers)$/i.test(path);
+
+function apply<Problem>(
+  plan: ImportPlan<Problem>,
+  rule: ConflictRule,
+  describe: (t: TFunction, problem: Problem) => string,
+): Skipped[] {
+  runAtOnce(applyImport(notebook, plan, rule));
   return plan.incoming.skipped.map(({ position, problem }) => ({
     position,
-    reason: describeEntryProblem(t, problem),
+    reason: describe(t, problem),
   }));
+}
+
+function importSheet(bytes: Uint8Array): Skipped[] {
+  const sheet = runAtOnce(readSheet(bytes));
+  const open = describeDoubts(t, sheet.conventions).find((doubt) => !doubt.way);
+  if (open) {
+    const fix = t(`spreadsheet.question.fix.${open.subject}`);
+    throw new Error(`${open.question}\n${open.example} ${fix}`);
+  }
+  const plan = planSheet(notebook, sheet, (column) => columnLabel(t, column), new Date());
+  return apply(runAtOnce(plan), SHEET_RULE, describeRowProblem);
+}
+
+async function importFile(path: string): Promise<Skipped[]> {
+  const file = { uri: path, name: basename(path), size: (await stat(path)).size };
+  const bytes = await readBytes({ read: ({ uri }) => readFile(uri) }, file);
+  if (isSpreadsheet(path)) return importSheet(bytes);
+  const plan = runAtOnce(planBackup(notebook, bytes, new Date()));
+  return apply(plan, "keepNewer", describeEntryProblem);
 }
 
 function findSimilar(engine: SearchEngine, id: string): SearchResults {
@@ -62,8 +102,11 @@ async function main([verb = "", path]: string[]): Promise<void> {
 }
 
 function messageOf(error: Error): string {
-  if (!(error instanceof FileRefusal)) return error.message;
-  const { title, cause } = describeRefusal(t, error.code);
+  if (!(error instanceof FileRefusal || error instanceof SheetRefusal)) return error.message;
+  const { title, cause } =
+    error instanceof SheetRefusal || isSpreadsheet(process.argv[3])
+      ? describeSheetRefusal(t, error)
+      : describeRefusal(t, error.code);
   return `${title}\n${cause}`;
 }
 

@@ -1,0 +1,77 @@
+import type { CaseField } from "../case/case";
+import { readSex } from "./cells/choices";
+import { DATE_ORDERS, readDay, type DateOrder } from "./cells/dates";
+import type { DecimalMark, WeightUnit } from "./cells/weights";
+import { isCommonSpecies, matchHeading } from "./headings";
+import type { Column } from "./table";
+
+/** Where a column goes: a field, a labelled line in History, or nowhere. */
+export type Target = CaseField | "labelled" | "leftOut";
+
+/** What the user can choose. A choice that is missing is worked out from the file. */
+export interface Mapping {
+  /** By column index. */
+  targets: Readonly<Record<number, Target>>;
+  dateOrder?: DateOrder;
+  decimalMark?: DecimalMark;
+  weightUnit?: WeightUnit;
+}
+
+/** These take one column. The others gather from as many as there are. */
+export const SINGLE_FIELDS: readonly Target[] = [
+  "title",
+  "dateSeen",
+  "status",
+  "patientName",
+  "species",
+  "breed",
+  "age",
+  "sex",
+  "weightKg",
+];
+
+const REFERENCE_NUMBER = /^\D{0,4}\d[\d\W]*$/;
+
+/** Best heading first, so that the result does not depend on the order of the columns. */
+export function byHeadingRank(columns: readonly Column[]): Column[] {
+  return columns
+    .map((column) => ({ column, rank: matchHeading(column.heading)?.rank ?? Number.MAX_VALUE }))
+    .sort((a, b) => a.rank - b.rank || a.column.index - b.column.index)
+    .map(({ column }) => column);
+}
+
+const isDate = (cell: string): boolean => DATE_ORDERS.some((order) => readDay(cell, order));
+
+function fieldByValues({ heading, samples }: Column): CaseField | undefined {
+  if (samples.filter(isCommonSpecies).length > samples.length / 2) return "species";
+  // Under a heading, dates may be birthdays and "M" a size.
+  if (heading) return undefined;
+  if (samples.every((cell) => /\D/.test(cell) && isDate(cell))) return "dateSeen";
+  return samples.every(readSex) ? "sex" : undefined;
+}
+
+function guessField(column: Column, taken: ReadonlySet<Target>): CaseField | undefined {
+  const match = matchHeading(column.heading);
+  if (!match) return fieldByValues(column);
+  const { field, exact } = match;
+  // "Case" often heads a number, "Animal" a species, and "Vaccines up to date" no date.
+  if (field === "title" && match.rank > 0) {
+    return column.samples.every((cell) => REFERENCE_NUMBER.test(cell)) ? undefined : field;
+  }
+  if (field === "patientName" && !/name/i.test(column.heading) && !taken.has("species")) {
+    return fieldByValues(column) ?? field;
+  }
+  return field === "dateSeen" && !exact && !column.samples.some(isDate) ? undefined : field;
+}
+
+export function guessMapping(columns: readonly Column[]): Mapping {
+  const targets: Record<number, Target> = {};
+  const taken = new Set<Target>();
+  for (const column of byHeadingRank(columns)) {
+    const field = guessField(column, taken);
+    const target = field && !taken.has(field) ? field : "labelled";
+    if (SINGLE_FIELDS.includes(target)) taken.add(target);
+    targets[column.index] = target;
+  }
+  return { targets };
+}
