@@ -22,6 +22,16 @@ export function drive(page) {
     text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
     /** The rows of a case list, each of which reads its title, species and status. */
     rows: () => page.getByRole("button", { name: /, (Open|Follow-up|Closed), / }),
+    /** Top to bottom. A list recycles its rows, so the page's own order means nothing. */
+    rowTitles: () =>
+      app
+        .rows()
+        .evaluateAll((rows) =>
+          rows
+            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+            .map((row) => row.ariaLabel.split(", ")[0]),
+        ),
+    searchBox: () => page.getByRole("searchbox"),
     /** Taps in the open dialog, if there is one. */
     tap: (name) => app.button(name).last().click(),
 

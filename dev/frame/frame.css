@@ -12,6 +12,11 @@ textarea {
   scrollbar-width: none;
 }
 
+/* Focus would otherwise scroll a sheet into view while it is still sliding in. */
+[aria-modal] [style*="overflow: hidden"] {
+  overflow: clip !important;
+}
+
 input[type="date"] {
   min-height: 48px;
   padding: 0 12px;

@@ -8,7 +8,7 @@ import type { PdfPrinter } from "@/core/platform/pdfPrinter";
 
 import { useProvided } from "./provided";
 
-/** The picker is mounted only while the user is choosing, and unmounted on either callback. */
+/** The picker is mounted while the user is choosing. It may pick many times before it dismisses. */
 export interface DatePickerProps {
   label: string;
   value: Day;

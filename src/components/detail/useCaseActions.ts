@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Case } from "@/core/case/case";
 import { useOpen } from "@/hooks/useOpen";
+import { useShareCasePdf } from "@/hooks/useShareCasePdf";
 import { useWrite } from "@/hooks/useWrite";
 import { statusOptions } from "@/i18n/caseText";
 import { useNotebook } from "@/stores/notebook";
@@ -22,7 +23,7 @@ export function useCaseActions(record: Case, onDeleted: () => void): CaseActions
   const ask = useAsk();
   const open = useOpen();
   const write = useWrite();
-  const sharePdf = async (_: Case): Promise<void> => {};
+  const sharePdf = useShareCasePdf();
   const { id } = record;
 
   async function changeStatus(): Promise<void> {

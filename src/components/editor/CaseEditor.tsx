@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,7 +17,7 @@ import { useNotebook } from "@/stores/notebook";
 import { showToast } from "@/stores/toast";
 
 import { Header, Screen } from "../layout";
-import { Button } from "../ui";
+import { Button, Callout } from "../ui";
 import { DraftNote } from "./DraftNote";
 import { EditorSection } from "./EditorSection";
 import { SectionFields } from "./SectionFields";
@@ -37,7 +38,7 @@ export function CaseEditor({ editing, startAt = "basics" }: CaseEditorProps): Re
   const router = useRouter();
   const notebook = useNotebook();
   const write = useWrite();
-  const { caseId } = editing;
+  const { caseId, caveat } = editing;
 
   const [form, setForm] = useState(editing.form);
   const [triedToSave, setTriedToSave] = useState(false);
@@ -89,6 +90,14 @@ export function CaseEditor({ editing, startAt = "basics" }: CaseEditorProps): Re
         keyboardShouldPersistTaps="handled"
       >
         <View ref={content} collapsable={false} className="gap-3 px-5 pb-6 pt-4">
+          {caveat && (
+            <Callout
+              icon={TriangleAlert}
+              tone="caution"
+              title={t(`editor.draft.${caveat}.title`)}
+              message={t(`editor.draft.${caveat}.message`)}
+            />
+          )}
           {SECTIONS.map((section) => {
             const open = openSections.includes(section);
             const problem = problems.find(({ field }) => sectionOf(field) === section);

@@ -24,14 +24,16 @@ export function DateField({ label, error, value, onChange }: DateFieldProps): Re
   const today = dayOf(new Date());
   const shown = value ? formatDay(value) : t("common.noDate");
 
-  function choose(day: Day | null): void {
+  function clear(): void {
     setChoosing(false);
-    onChange(day);
+    onChange(null);
   }
 
   function toggle(): void {
     Keyboard.dismiss();
     setChoosing(!choosing);
+    // The iOS calendar opens on today, and reports nothing for a tap on the day it shows.
+    if (value === null) onChange(today);
   }
 
   return (
@@ -53,7 +55,7 @@ export function DateField({ label, error, value, onChange }: DateFieldProps): Re
             quiet
             icon={X}
             label={t("common.clearField", { field: label })}
-            onPress={() => choose(null)}
+            onPress={clear}
           />
         )}
       </View>
@@ -62,7 +64,7 @@ export function DateField({ label, error, value, onChange }: DateFieldProps): Re
           label={label}
           value={value ?? today}
           latest={today}
-          onPick={choose}
+          onPick={onChange}
           onDismiss={() => setChoosing(false)}
         />
       )}

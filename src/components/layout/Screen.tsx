@@ -3,16 +3,20 @@ import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DoubleTapShield } from "./DoubleTapShield";
+
 interface ScreenProps {
   header?: ReactNode;
   /** The pinned bottom bar. Its buttons wrap onto more lines when text is large. */
   actions?: ReactNode;
+  /** Changes when the bar's buttons take on a new meaning within one screen. */
+  step?: string;
   /** A `ScrollBody` or a `ListBody`. */
   children: ReactNode;
 }
 
 /** The frame of every screen. It shrinks for the keyboard, so the bottom bar stays above it. */
-export function Screen({ header, actions, children }: ScreenProps): ReactNode {
+export function Screen({ header, actions, step, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -36,7 +40,10 @@ export function Screen({ header, actions, children }: ScreenProps): ReactNode {
         style={{ paddingBottom: insets.bottom }}
       >
         {actions ? (
-          <View className="flex-row flex-wrap items-center gap-2.5 px-5 py-3">{actions}</View>
+          <View className="flex-row flex-wrap items-center gap-2.5 px-5 py-3">
+            {actions}
+            <DoubleTapShield key={step} />
+          </View>
         ) : null}
       </View>
     </KeyboardAvoidingView>

@@ -36,7 +36,7 @@ export function RenameDialog({
     if (to === "") return setError(t("library.rename.nameMissing"));
     if (problem) return setError(describeCaseProblem(t, problem));
     onClose();
-    onRename(to);
+    onRename(mergesWith?.label ?? to);
   }
 
   return (
