@@ -1,7 +1,7 @@
 import { derivedCaseId } from "../case/ids";
 import { importedCopy } from "../import/copy";
 import type { Candidate } from "../import/types";
-import { contentText } from "../notebook/storedCase";
+import { contentText } from "../notebook/sameness";
 import { stage, type Job } from "../work/job";
 import { eachInSteps } from "../work/steps";
 

@@ -1,7 +1,7 @@
 import { dayOf } from "../case/day";
-import type { NotebookState } from "../notebook/types";
+import type { Notebook } from "../notebook/types";
 import { MAX_FILE_BYTES, type OutgoingFile } from "../platform/fileGateway";
-import type { Job } from "../work/job";
+import { stage, type Job } from "../work/job";
 import { eachInSteps } from "../work/steps";
 import { BACKUP_FORMAT, BACKUP_VERSION } from "./format";
 
@@ -23,10 +23,12 @@ function addLine(chunks: string[], line: string): void {
 
 /** One file, or several complete ones where a single file would be too large to import. */
 export function* writeBackup(
-  { cases, synonymGroups, study }: Pick<NotebookState, "cases" | "synonymGroups" | "study">,
+  notebook: Notebook,
   now: Date,
   maxBytes = MAX_FILE_BYTES,
 ): Job<OutgoingFile[]> {
+  yield* stage(notebook.load(), 0, 0);
+  const { cases, synonymGroups, study } = notebook.getState();
   const encoder = new TextEncoder();
   const tags = { format: BACKUP_FORMAT, schemaVersion: BACKUP_VERSION, exportedAt: now };
   const head = `${JSON.stringify(tags).slice(0, -1)},"cases":[`;

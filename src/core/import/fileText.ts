@@ -31,11 +31,11 @@ export async function readBytes(
   file: PickedFile,
 ): Promise<Uint8Array> {
   if (file.size > MAX_FILE_BYTES) throw new FileRefusal("tooLarge");
-  try {
-    return await files.read(file);
-  } catch {
-    throw new FileRefusal("unreadable");
-  }
+  const bytes = await files.read(file).catch(() => undefined);
+  if (!bytes) throw new FileRefusal("unreadable");
+  // A file that is streamed from the cloud may have no size until it has been read.
+  if (bytes.length > MAX_FILE_BYTES) throw new FileRefusal("tooLarge");
+  return bytes;
 }
 
 /** Drops a BOM. Refuses as `notUtf8`, as `cutOff` inside the last character, or as `empty`. */

@@ -1,5 +1,5 @@
 import type { Case } from "../case/case";
-import { sameContent, sameVersion } from "../notebook/storedCase";
+import { sameContent, sameVersion } from "../notebook/sameness";
 import { unknownGroups } from "../notebook/synonymGroups";
 import type { Notebook } from "../notebook/types";
 import { stage, type Job } from "../work/job";

@@ -2,7 +2,7 @@ import type { StudyProgress } from "../study/progress";
 import type { Job } from "../work/job";
 import { isReservedId } from "./caseList";
 import type { Parts } from "./parts";
-import { sameVersion } from "./storedCase";
+import { sameVersion } from "./sameness";
 import { unknownGroups, type Groups } from "./synonymGroups";
 import { transact, type Done, type Swap } from "./transaction";
 import type { BatchChange, BatchReceipt } from "./types";

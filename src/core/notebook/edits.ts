@@ -3,15 +3,16 @@ import { newCaseId } from "../case/ids";
 import { isReservedId } from "./caseList";
 import { PREFIXES } from "./keys";
 import type { Parts } from "./parts";
-import { caseOf, sameContent } from "./storedCase";
+import { sameContent } from "./sameness";
+import { caseOf, instantAfter } from "./storedCase";
 import type { PastVersion } from "./types";
 
 // In each edit the case's own key decides: history is written before it, and only upkeep after it.
 
-function keep({ records, history, now }: Parts, record: Case): PastVersion {
-  const version = { keptAt: now().toISOString(), record };
-  records.write(PREFIXES.history + record.id, history.including(version));
-  return version;
+function keep({ records, history }: Parts, record: Case): PastVersion {
+  const versions = history.including(record);
+  records.write(PREFIXES.history + record.id, versions);
+  return versions[0];
 }
 
 function put(parts: Parts, record: Case): Case {
@@ -35,9 +36,7 @@ function existing(parts: Parts, id: string): Case {
 export function saveCase(parts: Parts, id: string | null, content: CaseContent): Case {
   const caseId = id === null || isReservedId(id) ? newCaseId() : id;
   const previous = parts.cases.get(caseId) ?? parts.history.versionsOf(caseId)[0]?.record;
-  // "Keep newer" trusts updatedAt, so it moves on even when the clock has gone back.
-  const earliest = previous ? Date.parse(previous.updatedAt) + 1 : 0;
-  const updatedAt = new Date(Math.max(parts.now().getTime(), earliest)).toISOString();
+  const updatedAt = instantAfter(previous?.updatedAt, parts.now());
   const createdAt = previous?.createdAt ?? updatedAt;
   return put(parts, caseOf(content, { id: caseId, createdAt, updatedAt }));
 }

@@ -5,7 +5,8 @@ import type { CaseList } from "./caseList";
 import { isObject } from "./json";
 import { idsUnder, PREFIXES } from "./keys";
 import type { Records } from "./records";
-import { isInstant, isStoredCase, sameVersion } from "./storedCase";
+import { sameVersion } from "./sameness";
+import { instantAfter, isInstant, isStoredCase } from "./storedCase";
 import type { PastVersion } from "./types";
 import { ifPossible } from "./upkeep";
 
@@ -22,8 +23,8 @@ export function daysLeft(version: PastVersion, now: Date): number {
 /** Each case's past versions. A deleted case is one that has past versions and no present one. */
 export interface History {
   versionsOf(id: string): PastVersion[];
-  /** What a case's history is to hold once this version has joined it. */
-  including(version: PastVersion): PastVersion[];
+  /** What a case's history is to hold once this record has joined it, as the first. */
+  including(record: Case): [PastVersion, ...PastVersion[]];
   /** Call once a case has changed in storage, saying whether a version was kept. */
   note(id: string, kept: boolean): void;
   deleted(): readonly PastVersion[];
@@ -79,8 +80,10 @@ export function openHistory(records: Records, cases: CaseList, now: () => Date):
 
   return {
     versionsOf: (id) => otherThan(id, cases.get(id)),
-    including: (version) =>
-      [version, ...otherThan(version.record.id, version.record)].slice(0, HISTORY_LIMITS.versions),
+    including(record) {
+      const earlier = otherThan(record.id, record).slice(0, HISTORY_LIMITS.versions - 1);
+      return [{ keptAt: instantAfter(earlier[0]?.keptAt, now()), record }, ...earlier];
+    },
     note,
     deleted: () =>
       (deleted ??= [...deletedById.values()].sort((a, b) => (a.keptAt < b.keptAt ? 1 : -1))),

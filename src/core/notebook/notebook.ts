@@ -51,6 +51,18 @@ export function openNotebook(store: KeyValueStore, now = (): Date => new Date())
     return result;
   }
 
+  function startAfresh(): void {
+    const ids = parts.cases.ids();
+    const { noticeAccepted } = state.settings;
+    file.end();
+    file = lease(store);
+    parts = openParts(file, host);
+    parts.loaded = true;
+    ifPossible(() => parts.settings.set({ ...parts.settings.get(), noticeAccepted }));
+    for (const id of ids) host.tell(id, undefined);
+    host.publish();
+  }
+
   return {
     getState: () => state,
     subscribe: (listener) => listen(stateListeners, listener),
@@ -81,16 +93,12 @@ export function openNotebook(store: KeyValueStore, now = (): Date => new Date())
     dismissExportReminder: () => published(parts.reminder.dismiss()),
     discardDamaged: () => published(parts.records.discardDamaged()),
     eraseAll(eraser) {
-      const ids = parts.cases.ids();
-      const { noticeAccepted } = state.settings;
-      eraser.eraseStore();
-      file.end();
-      file = lease(store);
-      parts = openParts(file, host);
-      parts.loaded = true;
-      ifPossible(() => parts.settings.set({ ...parts.settings.get(), noticeAccepted }));
-      for (const id of ids) host.tell(id, undefined);
-      host.publish();
+      try {
+        eraser.eraseStore();
+      } finally {
+        // The keys may have gone even if removing their file then failed.
+        if (store.getAllKeys().length === 0) startAfresh();
+      }
       ifPossible(() => eraser.clearCache());
     },
   };

@@ -1,14 +1,6 @@
 import * as z from "zod/mini";
 
-import {
-  blankContent,
-  keyOf,
-  SEXES,
-  STATUSES,
-  type Case,
-  type CaseContent,
-  type CaseField,
-} from "../case/case";
+import { keyOf, SEXES, STATUSES, type Case, type CaseContent } from "../case/case";
 import { isObject } from "./json";
 
 type Check = (value: unknown) => boolean;
@@ -21,6 +13,11 @@ const INSTANT = z.regexes.datetime({ precision: 3 });
 
 export function isInstant(value: unknown): value is string {
   return typeof value === "string" && INSTANT.test(value);
+}
+
+/** Now, or just after `previous` if the clock has stood still or gone back. */
+export function instantAfter(previous: string | undefined, now: Date): string {
+  return new Date(Math.max(now.getTime(), previous ? Date.parse(previous) + 1 : 0)).toISOString();
 }
 
 const SHAPE = Object.entries({
@@ -58,28 +55,9 @@ export function isStoredCase(value: unknown, id: string): value is Case {
   return isObject(value) && value.id === id && SHAPE.every((part) => part.holds(value[part.field]));
 }
 
-const CONTENT_FIELDS = Object.keys(blankContent()) as CaseField[];
-
 export function caseOf(
   content: CaseContent,
   { id, createdAt, updatedAt }: Pick<Case, "id" | "createdAt" | "updatedAt">,
 ): Case {
   return { ...content, id, speciesKey: keyOf(content.species), createdAt, updatedAt };
-}
-
-/** What a case says, without its ids and timestamps. */
-export function contentText(content: CaseContent): string {
-  const rows = content.diagnostics.map((test) => [test.name, test.result]);
-  return JSON.stringify(
-    CONTENT_FIELDS.map((field) => (field === "diagnostics" ? rows : content[field])),
-  );
-}
-
-export function sameContent(a: CaseContent, b: CaseContent): boolean {
-  return contentText(a) === contentText(b);
-}
-
-/** A rename keeps `updatedAt`, so that alone does not tell two versions apart. */
-export function sameVersion(a: Case | undefined, b: Case | undefined): boolean {
-  return a === b || (!!a && !!b && a.updatedAt === b.updatedAt && sameContent(a, b));
 }

@@ -55,12 +55,10 @@ function* writeSwaps<Value>(
 
 function* writeAndCommit(parts: Parts, plan: Transaction): Job<Done> {
   const { journal, cases, history, study, synonymGroups } = parts;
-  const keptAt = parts.now().toISOString();
   const writingCases = writeSwaps(parts, plan.cases, cases.get, plan.allowsCase, (swap) => {
     const entry = entryOf(PREFIXES.case + swap.id, swap.to);
     if (!swap.from || !plan.keepsVersions) return [entry];
-    const versions = history.including({ keptAt, record: swap.from });
-    return [entryOf(PREFIXES.history + swap.id, versions), entry];
+    return [entryOf(PREFIXES.history + swap.id, history.including(swap.from)), entry];
   });
   const writingStudy = writeSwaps(parts, plan.study, study.get, plan.allowsStudy, (swap) => [
     entryOf(PREFIXES.study + swap.id, swap.to),

@@ -52,6 +52,7 @@ export interface DamagedRecord {
 /** A deleted or replaced case, kept so that it can be restored. */
 export interface PastVersion {
   record: Case;
+  /** No two versions of one case share it. */
   keptAt: string;
 }
 
