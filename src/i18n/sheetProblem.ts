@@ -2,16 +2,22 @@ import type { TFunction } from "i18next";
 
 import { LIMITS } from "@/core/case/limits";
 import { FileRefusal } from "@/core/import/fileText";
+import type { DateOrder } from "@/core/spreadsheet/cells/dates";
+import type { DecimalMark } from "@/core/spreadsheet/cells/weights";
 import type { Conventions } from "@/core/spreadsheet/conventions";
 import type { RowProblem } from "@/core/spreadsheet/planSheet";
 import { SHEET_LIMITS, SheetRefusal } from "@/core/spreadsheet/refusal";
-import type { Column } from "@/core/spreadsheet/table";
+import type { Column, Table } from "@/core/spreadsheet/table";
 
 import { describeCaseProblem } from "./caseProblem";
 import { formatDay } from "./dates";
 
 export function columnLabel(t: TFunction, column: Column): string {
   return column.heading || t("spreadsheet.column", { number: column.index + 1 });
+}
+
+export function rowCount(t: TFunction, table: Table): string {
+  return t("spreadsheet.rowCount", { count: table.rows.length + table.nonCases.length });
 }
 
 export function describeRowProblem(t: TFunction, problem: RowProblem): string {
@@ -36,12 +42,14 @@ export function describeSheetRefusal(
   };
 }
 
-export interface WordedDoubt {
+type Way = DateOrder | DecimalMark;
+
+interface WordedDoubt {
   subject: "dateOrder" | "decimalMark";
   question: string;
   example: string;
-  way: string | undefined;
-  options: { way: string; reading: string }[];
+  way: Way | undefined;
+  options: { value: Way; label: string }[];
 }
 
 /** The cells that can be read in two ways, each as a question. One with no `way` must be asked. */
@@ -49,11 +57,13 @@ export function describeDoubts(t: TFunction, conventions: Conventions): WordedDo
   return (["dateOrder", "decimalMark"] as const).flatMap((subject) => {
     const { doubt } = subject === "dateOrder" ? conventions.dates : conventions.weights;
     if (!doubt) return [];
-    const options = Object.entries<string | number>(doubt.readings).map(([way, value]) => ({
-      way,
-      reading: typeof value === "string" ? formatDay(value) : t("cases.weight", { kg: value }),
+    const [one = "", other = ""] = Object.values<string | number>(doubt.readings).map((value) =>
+      typeof value === "string" ? formatDay(value) : t("cases.weight", { kg: value }),
+    );
+    const options = (Object.keys(doubt.readings) as Way[]).map((value) => ({
+      value,
+      label: t(`spreadsheet.question.way.${value}`),
     }));
-    const [one = "", other = ""] = options.map((option) => option.reading);
     const { position, cell, way } = doubt;
     const example = t("spreadsheet.question.where", { position, cell, one, other });
     return { subject, question: t(`spreadsheet.question.${subject}`), example, way, options };

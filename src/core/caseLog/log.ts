@@ -58,3 +58,9 @@ export function logCases(cases: readonly Case[], filter: CaseFilter): Case[] {
     Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt);
   return [...byDay.keys()].sort().flatMap((day) => byDay.get(day)?.sort(byCreation) ?? []);
 }
+
+/** How many cases a date range leaves out only because they have no date seen. */
+export function undatedLeftOut(cases: readonly Case[], { from, to, ...rest }: CaseFilter): number {
+  const undated = from || to ? cases.filter((record) => !record.dateSeen) : [];
+  return filterCases(undated, rest).length;
+}

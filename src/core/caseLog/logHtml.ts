@@ -20,14 +20,15 @@ export interface LogWords extends CaseWords, ClosingWords {
 
 const CSS = `
 body { min-width: ${PAGE.width}px; font-size: ${PAGE.font}px; line-height: ${PAGE.line}px }
+section { position: relative; min-height: ${PAGE.height}px; padding-bottom: ${PAGE.footerHeight}px }
 section + section { break-before: page }
 header { display: flex; justify-content: space-between; align-items: flex-end;
   min-height: ${PAGE.titleHeight}px; padding-bottom: 14px; color: var(--quiet); font-size: 12px }
 h1 { font-size: 24px; line-height: 34px }
 header > p { flex: none; width: 300px; margin-left: 24px; padding-bottom: 2px;
   border-bottom: 1px solid var(--body) }
-footer { display: flex; justify-content: space-between; padding-top: 10px; color: var(--quiet);
-  font-size: 9.5px }${TABLE_CSS}${CLOSING_CSS}`;
+footer { position: absolute; bottom: 0; width: 100%; display: flex; justify-content: space-between;
+  color: var(--quiet); font-size: 9.5px }${TABLE_CSS}${CLOSING_CSS}`;
 
 /** The log as a page to print in landscape. */
 export function* logHtml(
@@ -48,11 +49,12 @@ export function* logHtml(
   const closing = closingOf(cases, words);
   const pages = pager.hasRoom(closing.height) ? pager.pages : [...pager.pages, []];
   const [title, scope, keptBy] = [words.title, words.scope, words.keptBy].map(escapeHtml);
-  let body = `<header><div><h1>${title}</h1><p>${scope}</p></div><p>${keptBy}</p></header>`;
+  const header = `<header><div><h1>${title}</h1><p>${scope}</p></div><p>${keptBy}</p></header>`;
+  let body = "";
   let page = 0;
   const writing = eachInSteps(pages, (rows) => {
     page += 1;
-    body += `<section>${rows.length > 0 ? table.html(rows) : ""}
+    body += `<section>${page === 1 ? header : ""}${rows.length > 0 ? table.html(rows) : ""}
 ${page === pages.length ? closing.html : ""}
 <footer><p>${title} · ${scope}</p><p>${escapeHtml(words.page(page, pages.length))}</p></footer>
 </section>`;

@@ -5,7 +5,7 @@ import { wrap } from "./wrap";
 /** In CSS pixels: what fits inside the margins of both A4 and Letter, on iOS and on Android. */
 export const PAGE = {
   width: 960,
-  height: 650,
+  height: 646,
   font: 10.5,
   line: 14,
   padding: 5,

@@ -75,3 +75,18 @@ export function guessMapping(columns: readonly Column[]): Mapping {
   }
   return { targets };
 }
+
+/** Sends a column elsewhere. Answers given about another column's dates or weights lapse. */
+export function retarget(mapping: Mapping, index: number, target: Target): Mapping {
+  const targets = { ...mapping.targets };
+  const changed = [target, targets[index]];
+  for (const [other, its] of Object.entries(targets)) {
+    if (its === target && SINGLE_FIELDS.includes(target)) targets[Number(other)] = "labelled";
+  }
+  const { dateOrder, decimalMark, weightUnit } = mapping;
+  return {
+    targets: { ...targets, [index]: target },
+    ...(!changed.includes("dateSeen") && { dateOrder }),
+    ...(!changed.includes("weightKg") && { decimalMark, weightUnit }),
+  };
+}

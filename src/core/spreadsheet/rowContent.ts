@@ -10,7 +10,6 @@ import { makeTitle } from "./title";
 /** A value that did not fit its field, and went to History under its label. */
 export interface Misfit {
   position: number;
-  field: CaseField;
   line: string;
 }
 
@@ -61,7 +60,7 @@ export function rowReader(columns: readonly Column[], context: RowContext): RowR
       }
       const line = `${label}: ${cell}`;
       lines.push(line);
-      if (into) misfits.push({ position: row.position, field: into.field, line });
+      if (into) misfits.push({ position: row.position, line });
       if (into?.field === "title") longTitle = cell;
     });
 

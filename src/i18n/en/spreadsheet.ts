@@ -1,7 +1,43 @@
 const SAVE_AS = 'In your spreadsheet app, save or export it as "CSV UTF-8", then choose that file.';
 
 export const spreadsheet = {
+  title: "Import spreadsheet",
+  step: "Step {{number}} of {{total}} · {{name}}",
+  steps: { file: "Choose a file", columns: "Check the columns", preview: "Preview" },
+  start: "Bring your cases in",
+  startHint:
+    'Save your spreadsheet as "CSV UTF-8", with a row for each case. Nothing is added until you have seen a preview.',
+  choose: "Choose a CSV file",
+  chooseAnother: "Choose another file",
+  reading: "Reading the file…",
+  checking: "Checking each row…",
+  next: "Next",
+  rowCount_one: "{{count, number}} row",
+  rowCount_other: "{{count, number}} rows",
+  row: "Row {{position}}",
   column: "Column {{number}}",
+  columns: "Where each column goes",
+  above_one: "{{count, number}} row above the table is left out",
+  above_other: "{{count, number}} rows above the table are left out",
+  goesTo: "{{column}} goes to {{target}}",
+  chooseTarget: "Where does “{{column}}” go?",
+  target: { labelled: "History, as a labelled line", leftOut: "Leave out" },
+  bareWeights: "Weights without a unit are in",
+  unit: { kg: "kg", lb: "lb", g: "g", oz: "oz" },
+  preview: {
+    known: "Already in",
+    firstCase: "See the first case",
+    remap: "Change columns",
+    overfull_one: "{{count, number}} row has too much text for History",
+    overfull_other: "{{count, number}} rows have too much text for History",
+    overfullHint:
+      "Send a long column to another field, or leave it out. No field holds more than {{limits.text, number}} characters.",
+    misfits_one: "{{count, number}} value doesn't fit its field",
+    misfits_other: "{{count, number}} values don't fit their fields",
+    misfitsHint: "Kept in History, under the column's heading:",
+    misfit: "Row {{position}} · {{line}}",
+    moreMisfits: "And {{more, number}} more",
+  },
   refusal: {
     tooLarge: {
       title: "This file is larger than 50 MB",
@@ -42,8 +78,15 @@ export const spreadsheet = {
   },
   question: {
     dateOrder: "Is the day or the month first?",
-    decimalMark: "Is that a decimal or thousands?",
+    decimalMark: "Do weights have a decimal point or comma?",
     where: "Row {{position}} has “{{cell}}”, which could be {{one}} or {{other}}.",
+    way: {
+      dayFirst: "Day first",
+      monthFirst: "Month first",
+      point: "Decimal point",
+      comma: "Decimal comma",
+    },
+    needed: "Answer the question at the top to go on.",
     fix: {
       dateOrder: "Answer this in the app, or write the dates as YYYY-MM-DD.",
       decimalMark: "Answer this in the app, or write the weights as 1200 or 1.2.",
