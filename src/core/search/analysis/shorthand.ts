@@ -1,0 +1,81 @@
+/** A folded word, where it stands in its chunk, and the punctuation that follows it. */
+export interface Piece {
+  word: string;
+  start: number;
+  end: number;
+  after: string;
+}
+
+/** The initials of vomiting, diarrhoea, coughing and sneezing. */
+const INITIAL = /^(?:[vdcs]|sn)$/;
+const ALL_FOUR_INITIALS = /^(?!.*(.).*\1)[vdcs]{4}$/;
+const JOINER = /^[-+/\\&,]+$/;
+const SIGN_AT_END = /[-−–+]$/;
+
+/** "+ve" and "-ve" become words. */
+function readResults(pieces: Piece[]): void {
+  pieces.forEach((piece, i) => {
+    const before = pieces[i - 1];
+    if (piece.word !== "ve" || !before || !SIGN_AT_END.test(before.after)) return;
+    piece.word = before.after.endsWith("+") ? "positive" : "negative";
+    piece.start -= 1;
+    before.after = before.after.slice(0, -1);
+  });
+}
+
+/** "VDCS" and "VD+" are lists of initials. A bare "VD" is a radiographic view. */
+function splitInitials(piece: Piece): Piece[] {
+  const { word, start, after } = piece;
+  const isSignedPair = (word === "vd" || word === "dv") && /^[-+]/.test(after);
+  if (!isSignedPair && !(word.length === 4 && ALL_FOUR_INITIALS.test(word))) return [piece];
+  return word.split("").map((letter, i) => ({
+    word: letter,
+    start: start + i,
+    end: start + i + 1,
+    after: i === word.length - 1 ? after : "/",
+  }));
+}
+
+function areSigns(run: Piece[], endsChunk: boolean): boolean {
+  const letters = run.map((piece) => piece.word).join("");
+  const { after } = run[run.length - 1]!;
+  // Discharge and subcutaneous.
+  if ((letters === "dc" || letters === "sc") && run[0]!.after === "/") return false;
+  if (run.length > 2 || (run.length === 2 && letters.includes("v"))) return true;
+  if (run.some((piece) => piece.after.startsWith("+") && (run.length > 1 || endsChunk)))
+    return true;
+  // In "D-dimer" the hyphen only joins.
+  return after.startsWith("+") || (after.startsWith("-") && (endsChunk || after.length > 1));
+}
+
+/** Gives each initial that stands for a sign one form, "v+", however it was written. */
+function readSigns(pieces: Piece[]): void {
+  for (let first = 1; first < pieces.length; first++) {
+    const before = pieces[first - 1]!;
+    const isUnit = /^\d/.test(before.word) && /^[°º]?$/.test(before.after);
+    if (!INITIAL.test(pieces[first]!.word) || isUnit) continue;
+    let last = first;
+    while (JOINER.test(pieces[last]!.after) && INITIAL.test(pieces[last + 1]?.word ?? "")) last++;
+    const run = pieces.slice(first, last + 1);
+    if (areSigns(run, last === pieces.length - 1)) {
+      for (const piece of run) {
+        const rest = piece.after.replace(/^\++/, "");
+        const pluses = piece.after.length - rest.length;
+        piece.word = `${piece.word[0]}+`;
+        piece.end += pluses;
+        // After a plus, a hyphen is a dash.
+        piece.after = pluses > 0 ? rest.replace(/^-/, ":") : rest;
+        if (piece.after === "" && piece !== pieces[last]) piece.after = "/";
+      }
+    }
+    first = last;
+  }
+}
+
+/** Rewrites the shorthand whose meaning lies in its punctuation. */
+export function readShorthand(pieces: Piece[]): Piece[] {
+  readResults(pieces);
+  const split = pieces.flatMap(splitInitials);
+  readSigns(split);
+  return split;
+}

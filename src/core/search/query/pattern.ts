@@ -1,0 +1,40 @@
+import { STANCE, type Term } from "../analysis/token";
+
+/** One way in which a note can match: a word, or several in a row. */
+export interface Pattern {
+  terms: readonly Term[];
+  /** 1 for the typed word, less for other wording. */
+  weight: number;
+  /** What a mention is worth, by the stance of its first word. */
+  worth: readonly number[];
+  widestGap: number;
+}
+
+/** A query word with its other wordings. It counts once in each field, by its best pattern. */
+export type Clause = Pattern[];
+
+export interface Plan {
+  clauses: Clause[];
+  /** Quoted phrases, which a case must hold. */
+  required: Pattern[];
+  /** The whole of an unquoted query, which earns the phrase bonus. */
+  asTyped?: Pattern;
+}
+
+export const WEIGHT = { typed: 1, related: 0.5, guessed: 0.4 } as const;
+
+/** A mention that says the opposite of the query. Low, yet above the cut in an equal case. */
+const OPPOSED = 0.15;
+
+// Columns follow STANCE: stated, positive, lacking, denied, supposed, removed.
+export const ANY_STANCE = [1, 1, 1, 1, 1, 0];
+const WANTS_PRESENT = [1, 1, 1, OPPOSED, OPPOSED, 0];
+const WANTS_POSITIVE = [WEIGHT.related, 1, OPPOSED, OPPOSED, OPPOSED, 0];
+const WANTS_ABSENT = [OPPOSED, OPPOSED, 1, 1, OPPOSED, 0];
+
+/** What each kind of mention is worth to a query word of the given stance. */
+export function worthTo(stance: number): readonly number[] {
+  if (stance === STANCE.stated) return WANTS_PRESENT;
+  if (stance === STANCE.positive) return WANTS_POSITIVE;
+  return stance === STANCE.supposed ? ANY_STANCE : WANTS_ABSENT;
+}

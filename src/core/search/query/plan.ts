@@ -1,0 +1,57 @@
+import { GAP, isStopWord, termOf } from "../analysis/token";
+import type { CaseIndex } from "../index/caseIndex";
+import { expand, patternFor } from "./expand";
+import { ANY_STANCE, WEIGHT, type Clause, type Pattern, type Plan } from "./pattern";
+
+/** A quote that is not closed yet is read as plain words, so that results stay while typing. */
+const QUOTED = /["“”„«»]([^"“”„«»]*)["“”„«»]/g;
+
+function phraseOf(tokens: Int32Array): Pattern {
+  const terms = Array.from(tokens, termOf);
+  return { terms, weight: WEIGHT.typed, worth: ANY_STANCE, widestGap: GAP.sentence };
+}
+
+/** Quoted words take no other wording. A phrase of stop words alone scores as one word. */
+function exactClauses(tokens: Int32Array): Clause[] {
+  const words = Array.from(tokens).filter((token) => !isStopWord(token));
+  if (words.length === 0) return [[phraseOf(tokens)]];
+  return words.map((token) => [patternFor(token, [termOf(token)], WEIGHT.typed)]);
+}
+
+const isSame = (a: Pattern, b: Pattern): boolean =>
+  a.terms[0] === b.terms[0] && a.worth === b.worth && a.terms.join() === b.terms.join();
+
+/** Counts a repeated word once, and drops the patterns that repeat or that no case can match. */
+function tidied(clauses: Clause[], index: CaseIndex): Clause[] {
+  const byTypedWord = new Map<string, Clause>();
+  for (const clause of clauses) {
+    const key = `${clause[0]!.terms.join()} ${clause[0]!.worth[0]}`;
+    const kept = byTypedWord.get(key) ?? [];
+    byTypedWord.set(key, kept);
+    for (const pattern of clause) {
+      if (pattern.terms.some((term) => index.occurrences(term) === 0)) continue;
+      const twin = kept.findIndex((other) => isSame(other, pattern));
+      if (twin < 0) kept.push(pattern);
+      else if (kept[twin]!.weight < pattern.weight) kept[twin] = pattern;
+    }
+  }
+  return Array.from(byTypedWord.values()).filter((clause) => clause.length > 0);
+}
+
+/** Works out all that would count as a match for a query. */
+export function planQuery(query: string, index: CaseIndex): Plan {
+  const { reader } = index.language;
+  const quoted: Int32Array[] = [];
+  const unquoted = query.replace(QUOTED, (_, phrase: string) => {
+    const tokens = reader.tokensOf(phrase);
+    if (tokens.length > 0) quoted.push(tokens);
+    return " ; ";
+  });
+  const passage = reader.passageOf(unquoted);
+  return {
+    clauses: tidied(quoted.flatMap(exactClauses).concat(expand(passage, index)), index),
+    required: quoted.map(phraseOf),
+    asTyped:
+      quoted.length === 0 && passage.tokens.length > 1 ? phraseOf(passage.tokens) : undefined,
+  };
+}

@@ -1,0 +1,20 @@
+export const endocrine: readonly (readonly string[])[] = [
+  ["diabetes mellitus", "diabetes", "diabetic", "DM"],
+  ["diabetic ketoacidosis", "DKA"],
+  [
+    "hyperadrenocorticism",
+    "Cushing’s",
+    "Cushing’s disease",
+    "Cushing’s syndrome",
+    "HAC",
+    "hypercortisolism",
+    "cushingoid",
+  ],
+  ["hypoadrenocorticism", "Addison’s", "Addison’s disease", "Addisonian"],
+  ["hyperthyroidism", "hyperthyroid", "overactive thyroid", "hyperT4", "thyrotoxicosis"],
+  ["hypothyroidism", "hypothyroid", "underactive thyroid", "hypoT4"],
+  ["goitre", "enlarged thyroid", "thyroid nodule", "thyroid slip"],
+  ["acromegaly", "hypersomatotropism"],
+  ["hyperaldosteronism", "Conn’s syndrome"],
+  ["insulinoma", "beta cell tumour"],
+];
