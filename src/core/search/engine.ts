@@ -107,5 +107,6 @@ export function createSearchEngine(): SearchEngine {
     },
     search: (query, allows) => search(upToDate(), query, allows),
     similarQuery: (record) => similarQuery(record, upToDate()),
+    indexBytes: () => index().byteLength,
   };
 }

@@ -4,7 +4,7 @@ import { Thesaurus, type Mention } from "../synonyms/thesaurus";
 import { Reader } from "./analysis/reader";
 import type { Term } from "./analysis/token";
 import { Vocabulary } from "./analysis/vocabulary";
-import { routineStems } from "./findings/routineWords";
+import { qualifierStems, routineStems } from "./findings/routineWords";
 
 /** All that is known about wording. Search, Compare and Study read text through one of these. */
 export class Language {
@@ -13,6 +13,7 @@ export class Language {
   private readonly builtIn = new Thesaurus(this.reader);
   private own = new Thesaurus(this.reader);
   private routine: Set<string> | undefined;
+  private qualifiers: Set<string> | undefined;
   private readonly unread = Object.entries(BUILT_IN_SYNONYMS).flatMap(([topic, groups]) =>
     groups.map((texts) => ({ topic: topic as SynonymTopic, texts })),
   );
@@ -45,6 +46,11 @@ export class Language {
   /** Whether any consultation might use the word, whatever it was about. */
   isRoutine(term: Term): boolean {
     return (this.routine ??= routineStems()).has(this.vocabulary.stemOf(term));
+  }
+
+  /** Whether the word only qualifies another, as "left" and "acute" do. */
+  isQualifier(term: Term): boolean {
+    return (this.qualifiers ??= qualifierStems()).has(this.vocabulary.stemOf(term));
   }
 
   mentionsIn(tokens: Int32Array): Mention[] {

@@ -40,4 +40,6 @@ export interface SearchEngine {
   search(query: string, allows?: (record: Case) => boolean): SearchResults;
   /** The readable, editable query behind Find similar. */
   similarQuery(record: Case): string;
+  /** The bytes that the index holds in typed arrays, which heap figures leave out. */
+  indexBytes(): number;
 }

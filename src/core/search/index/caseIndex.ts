@@ -23,6 +23,12 @@ export class CaseIndex {
     return this.places.size;
   }
 
+  get byteLength(): number {
+    return this.segments
+      .flatMap(({ tokens, links, heads, fieldLengths }) => [tokens, links, heads, fieldLengths])
+      .reduce((sum, array) => sum + array.byteLength, this.totals.occurrences.byteLength);
+  }
+
   /** The case must not be in the index already. */
   add(record: Case): void {
     if (!this.open?.add(record, this.language)) {

@@ -4,8 +4,7 @@ import type { Passage } from "../analysis/reader";
 import { GAP, gapOf, isStopWord, stanceOf, TERM_SHIFT, termOf } from "../analysis/token";
 import type { Term, Token } from "../analysis/token";
 import type { Vocabulary } from "../analysis/vocabulary";
-import type { CaseIndex } from "../index/caseIndex";
-import { guessesFor } from "./guesses";
+import { guessesFor, type WordUsage } from "./guesses";
 import { WEIGHT, worthTo, type Clause, type Pattern } from "./pattern";
 
 /** Guessing is the slow part of a query, and a pasted page has no need of it. */
@@ -28,10 +27,10 @@ function splitsOf(word: string, vocabulary: Vocabulary): Term[][] {
   return splits;
 }
 
-function otherFormsOf(word: string, token: Token, index: CaseIndex): Pattern[] {
-  const { language } = index;
+function otherFormsOf(word: string, token: Token, usage: WordUsage): Pattern[] {
+  const { language } = usage;
   const { vocabulary } = language;
-  const { terms, meant } = guessesFor(word, termOf(token), index);
+  const { terms, meant } = guessesFor(word, termOf(token), usage);
   const patterns = [
     ...splitsOf(word, vocabulary).map((pair) => patternFor(token, pair, WEIGHT.typed)),
     ...familyOf(termOf(token), vocabulary).map((kin) => patternFor(token, [kin], WEIGHT.related)),
@@ -51,8 +50,8 @@ function otherFormsOf(word: string, token: Token, index: CaseIndex): Pattern[] {
  * A clause for each word of unquoted text. Other wording for several words ("FB" for "foreign
  * body") joins the clause of each, so that it earns its share of what they earn together.
  */
-export function expand({ tokens, words }: Passage, index: CaseIndex): Clause[] {
-  const { language } = index;
+export function expand({ tokens, words }: Passage, usage: WordUsage): Clause[] {
+  const { language } = usage;
   const clauses = words.map((): Clause => []);
   const inLongerName = new Set<number>();
   const offer = (start: number, end: number, terms: readonly Term[], weight: number): void => {
@@ -88,7 +87,7 @@ export function expand({ tokens, words }: Passage, index: CaseIndex): Clause[] {
     if (isStopWord(token)) return [];
     // The "x" of "x-ray" means nothing alone.
     if (inLongerName.has(at)) return [clauses[at]!];
-    const forms = at < MOST_WORDS_GUESSED ? otherFormsOf(word, token, index) : [];
+    const forms = at < MOST_WORDS_GUESSED ? otherFormsOf(word, token, usage) : [];
     return [[patternFor(token, [termOf(token)], WEIGHT.typed)].concat(clauses[at]!, forms)];
   });
 }
