@@ -21,14 +21,12 @@ export function FlaggedRows({ plan, onRemap }: { plan: SheetPlan; onRemap(): voi
   const more = misfits.length - SHOWN;
   const misfitLines = [
     t("spreadsheet.preview.misfitsHint"),
-    ...misfits
-      .slice(0, SHOWN)
-      .map(({ position, line }) =>
-        t("spreadsheet.preview.misfit", {
-          position,
-          line: shorten(line, LONGEST_LINE).replace(/\s+/g, " "),
-        }),
-      ),
+    ...misfits.slice(0, SHOWN).map(({ position, line }) =>
+      t("spreadsheet.preview.misfit", {
+        position,
+        line: shorten(line, LONGEST_LINE).replace(/\s+/g, " "),
+      }),
+    ),
     ...(more > 0 ? [t("spreadsheet.preview.moreMisfits", { more })] : []),
   ];
 

@@ -34,7 +34,12 @@ export function findStart(rows: readonly Row[]): { index: number; hasHeadings: b
   const scores = opening.map((row, at) =>
     at > firstWide && holdsValues(row) ? 0 : headerScore(row),
   );
-  const best = Math.max(...scores);
+  // Once cases have begun, better headings further down belong to a second table.
+  const headed = scores.findIndex((score) => score >= CONVINCING);
+  const firstCase = opening.findIndex(
+    (row, at) => at > headed && filledCount(row) >= usualWidth - 1 && holdsValues(row),
+  );
+  const best = Math.max(...scores.slice(0, firstCase > 0 ? firstCase : undefined));
   if (best >= CONVINCING) return { index: scores.indexOf(best), hasHeadings: true };
 
   const index = scores[0] === 2 && !scores[firstWide] ? 0 : firstWide;

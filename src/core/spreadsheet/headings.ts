@@ -38,6 +38,7 @@ function oneOf(list: string): (text: string) => boolean {
 export const listsTests = oneOf(TEST_LISTS);
 export const holdsResults = oneOf(TEST_RESULTS);
 export const holdsWeightUnits = oneOf("unit, weight unit, wt unit, uom");
+export const holdsNeutering = oneOf("neutered, desexed, altered, spayed neutered, neuter status");
 export const isCommonSpecies = oneOf(COMMON_SPECIES);
 const isOtherSubject = oneOf(OTHER_SUBJECTS);
 const isTooGeneral = oneOf(WHOLE_HEADING_ONLY);

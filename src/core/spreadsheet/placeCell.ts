@@ -2,10 +2,10 @@ import type { CaseContent, CaseField } from "../case/case";
 import { uniqueChips } from "../case/chips";
 import type { Day } from "../case/day";
 import { fits, LIMITS } from "../case/limits";
-import { readSex, readStatus } from "./cells/choices";
+import { readSex, readStatus, withNeutering } from "./cells/choices";
 import { readChips, readTests, type TestEntry } from "./cells/lists";
 import type { Conventions } from "./conventions";
-import { holdsResults, listsTests } from "./headings";
+import { holdsNeutering, holdsResults, listsTests } from "./headings";
 import type { Row } from "./rows";
 import type { Column } from "./table";
 
@@ -42,6 +42,7 @@ const chipFits = (chip: string): boolean => chip.trim() !== "" && fits(chip, LIM
 export function placerFor(
   field: CaseField,
   column: Column,
+  columns: readonly Column[],
   { dates, weights }: Conventions,
   latestDay: Day,
 ): Placer {
@@ -50,8 +51,10 @@ export function placerFor(
       return (cell) => within(cell, LIMITS.title);
     case "status":
       return readStatus;
-    case "sex":
-      return readSex;
+    case "sex": {
+      const neutering = columns.find(({ heading }) => holdsNeutering(heading));
+      return (cell, row) => withNeutering(readSex(cell), neutering && row.cells[neutering.index]);
+    }
     case "dateSeen":
       return (_cell, row) => {
         const day = dates.valueIn(row, column);

@@ -7,12 +7,12 @@ import { caseOf } from "../notebook/storedCase";
 import type { Notebook } from "../notebook/types";
 import { stage, type Job } from "../work/job";
 import { eachInSteps } from "../work/steps";
+import type { NonCase } from "./nonCases";
 import type { Sheet } from "./readSheet";
 import { rowReader, type Misfit, type RowContext } from "./rowContent";
 import type { RowIds } from "./rowIds";
-import type { NonCase } from "./table";
 
-export type RowProblem = CaseProblem | { code: NonCase | "historyFull" | "allLeftOut" };
+export type RowProblem = CaseProblem | { code: NonCase | "historyFull" | "allLeftOut" | "shifted" };
 
 export interface SheetPlan extends ImportPlan<RowProblem> {
   misfits: Misfit[];
@@ -20,6 +20,9 @@ export interface SheetPlan extends ImportPlan<RowProblem> {
 
 /** A CSV never replaces a case, so importing it again undoes no edit. */
 export const SHEET_RULE = "keepLocal";
+
+/** An unquoted comma, as in 4,5, gives a row an extra cell and moves the rest along. */
+const splitsNumber = (cells: string[]): boolean => /(?:^|\n)\d+\n\d/.test(cells.join("\n"));
 
 /** Changes nothing. Every row of the table becomes a candidate or is skipped with its reason. */
 export function* planSheet(
@@ -46,6 +49,9 @@ export function* planSheet(
     const { content, misfits } = read(row);
     const skip = (problem: RowProblem): void =>
       void skipped.push({ position, title: content.title, problem });
+    if (row.cells.length > table.width && (misfits.length > 0 || splitsNumber(row.cells))) {
+      return skip({ code: "shifted" });
+    }
     if (!content.title) return skip({ code: "allLeftOut" });
     if (!fits(content.history, LIMITS.text)) return skip({ code: "historyFull" });
 

@@ -25,6 +25,7 @@ type RowReader = (row: Row) => { content: Gathered; misfits: Misfit[] };
 
 export function rowReader(columns: readonly Column[], context: RowContext): RowReader {
   const { mapping, conventions, latestDay, labelOf } = context;
+  const kept = columns.filter((column) => mapping.targets[column.index] !== "leftOut");
   const sources = byHeadingRank(columns).flatMap((column) => {
     const target = mapping.targets[column.index] ?? "labelled";
     if (target === "leftOut") return [];
@@ -34,7 +35,7 @@ export function rowReader(columns: readonly Column[], context: RowContext): RowR
         : {
             field: target,
             isSingle: SINGLE_FIELDS.includes(target),
-            place: placerFor(target, column, conventions, latestDay),
+            place: placerFor(target, column, kept, conventions, latestDay),
           };
     return { index: column.index, label: labelOf(column), into };
   });

@@ -9,6 +9,8 @@ export interface Row {
   position: number;
   /** Up to the last filled one. */
   cells: string[];
+  /** With the empty cells after those. */
+  width: number;
 }
 
 export interface Dialect {
@@ -18,15 +20,15 @@ export interface Dialect {
 }
 
 const CHARACTERS_PER_STEP = 4096;
-/** A line drawn across the table, or the fence around one copied from a message. */
-const RULE = /^(?:[-=_]{3,}|```\w*)$/;
+/** Dashes across the table, or the fence around one copied from a message. */
+const RULE = /^(?:[-–—=_]+|```\w*)$/;
 
 /** Gives nothing for an empty row. */
 export function rowOf(parsed: readonly string[], position: number): Row | undefined {
   const cells = parsed.map((cell) => cell && readText(cell));
   while (cells[cells.length - 1] === "") cells.pop();
   const isEmpty = cells.every((cell) => cell === "" || RULE.test(cell));
-  return isEmpty ? undefined : { position, cells };
+  return isEmpty ? undefined : { position, cells, width: parsed.length };
 }
 
 interface ParsedRow {

@@ -2,6 +2,7 @@ import { stage, type Job } from "../work/job";
 import { eachInSteps } from "../work/steps";
 import { findDialect } from "./dialect";
 import { findStart } from "./header";
+import { holdsUnits, nonCaseKind, type NonCase } from "./nonCases";
 import { SheetRefusal } from "./refusal";
 import { parseRows, type Row } from "./rows";
 
@@ -13,10 +14,10 @@ export interface Column {
   samples: string[];
 }
 
-export type NonCase = "totals" | "repeatedHeadings";
-
 export interface Table {
   delimiter: string;
+  /** How many cells the row of headings has, empty ones included. */
+  width: number;
   /** Title rows and the like. */
   above: Row[];
   /** Only those that hold a value. */
@@ -26,26 +27,6 @@ export interface Table {
 }
 
 const SAMPLES = 5;
-const UNIT =
-  /^[([]?(?:kgs?|lbs?|g|oz|y|yrs?|years|months|weeks|days|[dmy]+(?:\W[dmy]+){2})[)\]]?$/i;
-const LONGEST_UNIT = 12;
-const TOTAL =
-  /^(?:(?:grand |sub-?)?totals?(?: cases)?|sum|average|mean|count)\W*(?:\d+(?: cases)?)?$/i;
-const FIGURE = /^\W*(?:\d[\d\W]*(?:cases|kg|lbs?)?)?$/i;
-
-function holdsUnits({ cells }: Row): boolean {
-  const units = cells.filter((cell) => UNIT.test(cell) || /^[([].*[)\]]$/.test(cell));
-  const words = cells.filter((cell) => cell.length > 3 && !units.includes(cell));
-  const isShort = cells.every((cell) => cell.length <= LONGEST_UNIT && !/\d/.test(cell));
-  return isShort && units.length > 0 && words.length === 0;
-}
-
-function holdsTotals({ cells }: Row): boolean {
-  return (
-    cells.every((cell) => cell.length < 30 && (FIGURE.test(cell) || TOTAL.test(cell))) &&
-    cells.some((cell) => TOTAL.test(cell))
-  );
-}
 
 function withUnit(heading: string, unit = ""): string {
   const bare = unit.replace(/^[([]|[)\]]$|^-+$/g, "");
@@ -59,20 +40,25 @@ export function* readTable(file: string): Job<Table> {
 
   const start = findStart(all);
   const above = all.splice(0, start.index);
-  const header = (start.hasHeadings && all.shift()?.cells) || [];
+  const { cells: header = [], width = Infinity } = (start.hasHeadings && all.shift()) || {};
   const units = (header.length > 1 && all[0] && holdsUnits(all[0]) && all.shift()?.cells) || [];
-  const repeatsHeader = ({ cells }: Row): boolean =>
-    cells.length === header.length && cells.every((cell, index) => cell === header[index]);
 
-  const table: Table = { delimiter: dialect.delimiter, above, columns: [], rows: [], nonCases: [] };
+  const table: Table = {
+    delimiter: dialect.delimiter,
+    width,
+    above,
+    columns: [],
+    rows: [],
+    nonCases: [],
+  };
   const samplesByColumn: string[][] = [];
   function sample(cell: string, index: number): void {
     const samples = (samplesByColumn[index] ??= []);
     if (samples.length < SAMPLES && cell && !samples.includes(cell)) samples.push(cell);
   }
   const sorting = eachInSteps(all, (row) => {
-    if (repeatsHeader(row)) table.nonCases.push({ row, kind: "repeatedHeadings" });
-    else if (holdsTotals(row)) table.nonCases.push({ row, kind: "totals" });
+    const kind = nonCaseKind(row, header);
+    if (kind) table.nonCases.push({ row, kind });
     else {
       table.rows.push(row);
       row.cells.forEach(sample);

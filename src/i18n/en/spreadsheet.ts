@@ -95,6 +95,9 @@ export const spreadsheet = {
   problem: {
     totals: "This row holds totals, not a case",
     repeatedHeadings: "This row repeats the headings",
+    numberOnly: "This row holds only a number",
+    shifted:
+      "This row has more cells than there are headings. Put quote marks around any cell that has a comma or semicolon in it.",
     allLeftOut: "Everything in this row is in columns that you left out",
     historyFull: "What would go in History is over its limit of {{limits.text, number}} characters",
   },

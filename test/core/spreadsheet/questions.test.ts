@@ -1,3 +1,4 @@
+import { retarget } from "@/core/spreadsheet/mapping";
 import { describeDoubts } from "@/i18n/sheetProblem";
 
 import { importCsv, sheetOf, t } from "../../support/sheets";
@@ -43,4 +44,16 @@ test("a weight takes its unit from its cell, a unit column, its heading or the u
   expect(read("weightKg", "Title,Weight,Units\nA,26,lbs\nB,350,g")).toEqual([11.793, 0.35]);
   expect(sheetOf("Title,Weight\nA,26").conventions.assumedUnit).toBe("kg");
   expect(read("weightKg", "Title,Weight\nA,26", { weightUnit: "lb" })).toEqual([11.793]);
+});
+
+test("choosing another column for the date frees the first one, and asks afresh", () => {
+  const mapping = {
+    targets: { 0: "dateSeen", 1: "leftOut" },
+    dateOrder: "dayFirst",
+    weightUnit: "g",
+  };
+  expect(retarget(mapping, 1, "dateSeen")).toEqual({
+    targets: { 0: "labelled", 1: "dateSeen" },
+    weightUnit: "g",
+  });
 });

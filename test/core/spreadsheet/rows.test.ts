@@ -73,6 +73,31 @@ describe("nothing is dropped silently", () => {
     ]);
   });
 
+  test("a template's unused rows don't become cases", () => {
+    const result = importCsv("No,Name,Species,Insured\n,Rex,Dog,Y\n-,-,-,-\n3,,,");
+    expect(result.cases).toMatchObject([{ patientName: "Rex" }]);
+    expect(reasons(result)).toEqual([[4, "numberOnly"]]);
+  });
+
+  test("a row that an unquoted comma has shifted is skipped, not misread", () => {
+    const file = "Title,Species,Weight\nA,Cat,4,5\nItchy, sore,Dog,12\nB,Cat,3";
+    expect(reasons(importCsv(file))).toEqual([
+      [2, "shifted"],
+      [3, "shifted"],
+    ]);
+  });
+
+  test("a second table further down doesn't hide the first", () => {
+    const file =
+      "Date,Species,Dx\n2024-03-15,Dog,Otitis\n\nDate,Species,Dx,Tx\n2024-04-01,Cat,Flu,Rest";
+    expect(firstCase(file).title).toBe("Otitis");
+  });
+
+  test("a column for neutering counts towards the sex", () => {
+    const { cases } = importCsv("Title,Sex,Neutered?\nA,F,Yes\nB,M,N");
+    expect(cases.map((made) => made.sex)).toEqual(["female_spayed", "male"]);
+  });
+
   test("a row that overfills History is flagged, and comes in whole once remapped", () => {
     const long = "word ".repeat(600).trim();
     const file = `Title,History,Letter\nA,${long},${long}`;

@@ -33,3 +33,11 @@ export const readStatus = readerOf<Status>({
   follow_up: "follow up, followup, f u, fu, recheck, re check, revisit, review, monitoring",
   closed: "closed, close, resolved, complete, completed, done, finished",
 });
+
+const NEUTERED: Partial<Record<Sex, Sex>> = { male: "male_neutered", female: "female_spayed" };
+const SAYS_NEUTERED = /^(?:y|yes|true|1|x|neutered|spayed|castrated|desexed)$/i;
+
+/** Many sheets keep neutering in a column of its own. */
+export function withNeutering(sex: Sex | undefined, neutering = ""): Sex | undefined {
+  return (sex && SAYS_NEUTERED.test(neutering) && NEUTERED[sex]) || sex;
+}
