@@ -1,9 +1,16 @@
 import { FileRefusal } from "../import/fileText";
 
-export const SHEET_LIMITS = { rows: 250_000, columns: 200 } as const;
+export const SHEET_LIMITS = { rows: 250_000, columns: 200, rowLength: 1_000_000 } as const;
 
 type SheetRefusalCode =
-  "workbook" | "json" | "document" | "quote" | "noRows" | "tooManyRows" | "tooManyColumns";
+  | "workbook"
+  | "json"
+  | "document"
+  | "quote"
+  | "noRows"
+  | "rowTooLong"
+  | "tooManyRows"
+  | "tooManyColumns";
 
 /** A file that cannot be read as a table at all. Nothing has changed. */
 export class SheetRefusal extends Error {

@@ -20,6 +20,8 @@ export interface Dialect {
 }
 
 const CHARACTERS_PER_STEP = 4096;
+/** Excel saves all of a sheet's million-odd rows once they have been formatted. */
+const MOST_ROWS_WITH_EMPTY_ONES = 1_100_000;
 /** Dashes across the table, or the fence around one copied from a message. */
 const RULE = /^(?:[-–—=_]+|```\w*)$/;
 
@@ -57,7 +59,7 @@ export function* parseRows(text: string, dialect: Dialect): Job<Row[]> {
     while (text[start] === "\ufeff") start += 1;
     const parsed = parsePiece(text.slice(start, start + size), dialect);
     const isLast = start + size >= text.length;
-    if (!isLast) parsed.pop();
+    const unfinished = isLast ? undefined : parsed.pop();
 
     for (const { cells, misquoted } of parsed) {
       position += 1;
@@ -67,10 +69,15 @@ export function* parseRows(text: string, dialect: Dialect): Job<Row[]> {
       if (row && row.cells.length > SHEET_LIMITS.columns) throw new SheetRefusal("tooManyColumns");
       if (row) rows.push(row);
     }
-    if (rows.length > SHEET_LIMITS.rows) throw new SheetRefusal("tooManyRows");
+    if (rows.length > SHEET_LIMITS.rows || position > MOST_ROWS_WITH_EMPTY_ONES) {
+      throw new SheetRefusal("tooManyRows");
+    }
     if (isLast) break;
 
     const end = parsed.at(-1)?.end ?? 0;
+    if (end === 0 && size > SHEET_LIMITS.rowLength) {
+      throw new SheetRefusal(unfinished?.misquoted ? "quote" : "rowTooLong", position + 1);
+    }
     size = end > 0 ? CHARACTERS_PER_STEP : 2 * size;
     start += end;
     yield start / text.length;

@@ -1,7 +1,7 @@
 const SAVE_AS = 'In your spreadsheet app, save or export it as "CSV UTF-8", then choose that file.';
 
 export const spreadsheet = {
-  title: "Import spreadsheet",
+  title: "Import CSV",
   step: "Step {{number}} of {{total}} · {{name}}",
   steps: { file: "Choose a file", columns: "Check the columns", preview: "Preview" },
   start: "Bring your cases in",
@@ -67,6 +67,10 @@ export const spreadsheet = {
       cause:
         'It isn\'t clear where its cells end. Correct that row, or open the file in a spreadsheet app and save it as "CSV UTF-8".',
     },
+    rowTooLong: {
+      title: "Row {{row}} has more than {{limits.rowLength, number}} characters",
+      cause: "That is more than a case can hold. Shorten the row or delete it.",
+    },
     tooManyRows: {
       title: "This file has more than {{limits.rows, number}} rows",
       cause: "Split it into smaller files, and import each one.",
@@ -86,7 +90,7 @@ export const spreadsheet = {
       point: "Decimal point",
       comma: "Decimal comma",
     },
-    needed: "Answer the question at the top to go on.",
+    needed: "Answer the question above",
     fix: {
       dateOrder: "Answer this in the app, or write the dates as YYYY-MM-DD.",
       decimalMark: "Answer this in the app, or write the weights as 1200 or 1.2.",

@@ -97,6 +97,7 @@ test.each([
   ["an unclosed quote", 'Title,Notes\nA,b\nC,"d\nE,f', /Row 3 has a quote mark/],
   ["a quote that would merge rows", 'Title,Notes\n"A" b,c\nD,"e"\n', /Row 2 has a quote mark/],
   ["hundreds of columns", "a,".repeat(201), /more than 200 columns/],
+  ["an endless row", `Dx\n${"x ".repeat(1e6)}`, /Row 2 has more than 1,000,000 characters/],
   ["too many rows", "a\n".repeat(250_001), /more than 250,000 rows/],
 ])("%s is refused with its cause", (_, file, message) => {
   expect(refusalOf(file)).toMatch(message);
