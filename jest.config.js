@@ -31,6 +31,10 @@ const phone = (platform) => ({
   testMatch: ["<rootDir>/test/native/**/*.test.{ts,tsx}"],
   resolver: "react-native-worklets/jest/resolver.js",
   transform: { "\\.mjs$": "babel-jest" },
+  // Like Metro, look among Expo's own packages: expo-font uses expo-asset without declaring it.
+  modulePaths: ["<rootDir>/node_modules/expo/node_modules"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/nativeLibraries.tsx"],
+  clearMocks: true,
 });
 
 module.exports = { projects: [core, phone("ios"), phone("android")], testTimeout: 60_000 };
