@@ -34,6 +34,11 @@ function CalendarDialog({ value, latest, onPick, onDismiss }: DatePickerProps): 
 /** Stays open after a pick, because iOS also reports each turn of its month and year wheels. */
 function InlineCalendar({ value, latest, onPick }: DatePickerProps): ReactNode {
   const palette = usePalette();
+
+  // An empty field takes the day that the calendar opens on, since iOS ignores a tap on that day.
+  const pickShownDay = useEffectEvent(() => onPick(value));
+  useEffect(() => void pickShownDay(), []);
+
   return (
     <DateTimePicker
       mode="date"
