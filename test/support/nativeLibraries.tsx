@@ -1,4 +1,5 @@
-// Stand-ins for the libraries that can't draw without a phone's layout engine.
+// What the iOS and Android presets need in order to run the app as a phone would.
+import { NativeModules } from "react-native";
 
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
@@ -32,3 +33,13 @@ jest.mock("react-native-gesture-handler/lib/commonjs/mocks/Pressable", () => {
     return <Pressable cssInterop={false} {...props} />;
   };
 });
+
+// Hermes lacks these, and a library that needs one would pass here and fail on a phone.
+for (const missing of ["PluralRules", "RelativeTimeFormat", "Segmenter", "ListFormat"]) {
+  delete Intl[missing];
+}
+
+// The date picker looks up all of its Android dialogs as it is imported.
+for (const dialog of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+  NativeModules[`RNC${dialog}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}
