@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { AppProviders } from "@/components/app/AppProviders";
 import { Navigator } from "@/components/app/Navigator";
 import { NotebookProvider } from "@/components/app/NotebookProvider";
+import { SearchProvider } from "@/components/app/SearchProvider";
 
 void preventAutoHideAsync();
 
@@ -14,7 +15,9 @@ export default function AppLayout(): ReactNode {
   return (
     <AppProviders>
       <NotebookProvider>
-        <Navigator />
+        <SearchProvider>
+          <Navigator />
+        </SearchProvider>
       </NotebookProvider>
     </AppProviders>
   );

@@ -7,7 +7,7 @@ import { Text } from "../ui";
 
 // Weight and underline carry the meaning as well as colour.
 const MARKS = {
-  match: "rounded bg-highlight font-strong text-heading",
+  match: "rounded bg-highlight px-0.5 pt-[3px] font-strong text-heading",
   denied: "font-strong text-quiet underline",
 } as const;
 

@@ -1,1 +1,7 @@
-export const compare = {} as const;
+export const compare = {
+  title: "Compare",
+  inCommon: "{{count, number}} in common",
+  shared: "{{finding}}, in both cases",
+  nothing: "Nothing recorded",
+  legend: "Shared findings are marked",
+} as const;
