@@ -1,1 +1,7 @@
-export const lessons = {} as const;
+export const lessons = {
+  detail: "Read them as one list, newest first",
+  empty: {
+    title: "No lessons yet",
+    message: "What you write under Lessons learned in a case is gathered here.",
+  },
+} as const;

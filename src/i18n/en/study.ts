@@ -1,1 +1,37 @@
-export const study = {} as const;
+export const study = {
+  title: "Study",
+  dueCount: "{{count, number}} due",
+  due: "Due",
+  unseen: "New",
+  later: "Later",
+  intro: {
+    title: "Recall your own cases",
+    message:
+      "Read how a patient presented, recall what you concluded, then check your notes. The ones you forget come back sooner.",
+  },
+  caughtUp: { title: "All caught up", message: "Nothing is due, but you can practise early." },
+  start_one: "Study {{count, number}} case",
+  start_other: "Study {{count, number}} cases",
+  empty: {
+    title: "Nothing to study yet",
+    message: "A case can be studied once it has a diagnosis, and a presentation or a test.",
+  },
+  position: "{{number}} of {{total}}",
+  progress: "Round progress",
+  hidden: "[hidden]",
+  tests_one: "{{count, number}} test",
+  tests_other: "{{count, number}} tests",
+  showTests: "Show results",
+  hideTests: "Hide results",
+  prompt: "What did you conclude?",
+  promptHint: "Recall it first, then check your own notes.",
+  skip: "Skip",
+  reveal: "Show my notes",
+  yourNotes: "Your notes",
+  forgot: "I forgot",
+  remembered: "I remembered",
+  finished: "Round finished",
+  score: "You remembered {{remembered}} of {{answered}}.",
+  allSkipped: "You skipped every case, so they are all still waiting.",
+  returns: "Returns {{day}}",
+} as const;
