@@ -2,6 +2,7 @@ import LibraryBig from "lucide-react-native/icons/library-big";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SafetyCards } from "@/components/backup/SafetyCards";
 import { NewCaseButton } from "@/components/case/NewCaseButton";
 import { DraftCallout } from "@/components/home/DraftCallout";
 import { HomeHeader } from "@/components/home/HomeHeader";
@@ -35,6 +36,7 @@ export default function Home(): ReactNode {
     <Screen header={<HomeHeader />} actions={actions}>
       <ScrollBody>
         <DraftCallout />
+        <SafetyCards />
         {hasCases ? (
           <>
             <StatusCounts />

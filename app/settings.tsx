@@ -9,14 +9,17 @@ import Tags from "lucide-react-native/icons/tags";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DeleteAllRow } from "@/components/backup/DeleteAllRow";
+import { ExportBackupRow } from "@/components/backup/ExportBackupRow";
 import { Header, Screen, ScrollBody } from "@/components/layout";
 import { Callout, Card, Heading, MenuRow } from "@/components/ui";
+import { useImportBackup } from "@/hooks/useImportBackup";
 import { useOpen } from "@/hooks/useOpen";
 
 export default function Settings(): ReactNode {
   const { t } = useTranslation();
   const open = useOpen();
-  const importBackup = (): void => open("/import");
+  const importBackup = useImportBackup();
   return (
     <Screen header={<Header title={t("settings.title")} />}>
       <ScrollBody>
@@ -28,6 +31,7 @@ export default function Settings(): ReactNode {
 
         <Heading>{t("settings.groups.backup")}</Heading>
         <Card>
+          <ExportBackupRow />
           <MenuRow
             icon={Download}
             label={t("settings.importBackup")}
@@ -78,6 +82,10 @@ export default function Settings(): ReactNode {
             detail={t("settings.noticeDetail")}
             onPress={() => open("/notice")}
           />
+        </Card>
+
+        <Card>
+          <DeleteAllRow />
         </Card>
       </ScrollBody>
     </Screen>

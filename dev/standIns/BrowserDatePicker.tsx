@@ -15,7 +15,11 @@ export function BrowserDatePicker(props: DatePickerProps): ReactNode {
       min="1900-01-01"
       max={latest}
       onChange={({ target }) => target.validity.valid && onPick(target.value)}
-      onKeyDown={({ key }) => key === "Enter" && onDismiss()}
+      onKeyDown={({ key, currentTarget: input }) => {
+        if (key !== "Enter" || !input.reportValidity()) return;
+        onPick(input.value);
+        onDismiss();
+      }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { createContext } from "react";
 import Toast from "react-native-toast-message";
 
 export interface ToastContent {
@@ -5,6 +6,9 @@ export interface ToastContent {
   failed?: boolean;
   action?: { label: string; onPress(): void };
 }
+
+/** Each bottom bar reports its height here, so that no toast covers a button. */
+export const KeepToastsAbove = createContext<(height: number) => void>(() => {});
 
 export function showToast(content: ToastContent): void {
   Toast.show({

@@ -38,9 +38,8 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
         <I18nextProvider i18n={i18n}>
           <QuestionContext value={questions}>
             <StatusBar style="auto" />
-            {children}
+            <ToastPresenter>{children}</ToastPresenter>
             <QuestionPresenter />
-            <ToastPresenter />
           </QuestionContext>
         </I18nextProvider>
       </KeyboardProvider>

@@ -1,16 +1,14 @@
-import type { ReactNode } from "react";
+import { useReducer, type ReactNode } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import type { ToastContent } from "@/stores/toast";
+import { KeepToastsAbove, type ToastContent } from "@/stores/toast";
 import { shadows } from "@/theme";
 
 import { LiveText, TextButton } from "../ui";
-
-const CLEAR_OF_BOTTOM_BAR = 88;
 
 function Notice({ message, failed, action }: ToastContent): ReactNode {
   function act(): void {
@@ -37,23 +35,31 @@ const CONFIG: ToastConfig = {
   notice: ({ isVisible, props }) => (isVisible ? <Notice {...(props as ToastContent)} /> : null),
 };
 
-export function ToastPresenter(): ReactNode {
-  const insets = useSafeAreaInsets();
+export function ToastPresenter({ children }: { children: ReactNode }): ReactNode {
+  const { left, right, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardState((state) => state.height);
   const reducedMotion = useReducedMotion();
+  const [tallestBar, noteBar] = useReducer(
+    (tallest, height: number) => Math.max(tallest, height),
+    0,
+  );
   return (
-    <View
-      pointerEvents="box-none"
-      className="absolute inset-x-0 top-0"
-      style={{ bottom: Math.max(keyboard, insets.bottom) }}
-    >
-      <Toast
-        config={CONFIG}
-        position="bottom"
-        bottomOffset={CLEAR_OF_BOTTOM_BAR}
-        avoidKeyboard={false}
-        animationConfig={{ type: "timing", duration: reducedMotion ? 0 : 160 }}
-      />
-    </View>
+    <KeepToastsAbove value={noteBar}>
+      {children}
+      <View
+        pointerEvents="box-none"
+        className="absolute top-0 overflow-hidden"
+        style={{ left, right, bottom: Math.max(keyboard, bottom) + tallestBar }}
+      >
+        <Toast
+          type="notice"
+          config={CONFIG}
+          position="bottom"
+          bottomOffset={14}
+          avoidKeyboard={false}
+          animationConfig={{ type: "timing", duration: reducedMotion ? 0 : 160 }}
+        />
+      </View>
+    </KeepToastsAbove>
   );
 }

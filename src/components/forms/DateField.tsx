@@ -32,8 +32,6 @@ export function DateField({ label, error, value, onChange }: DateFieldProps): Re
   function toggle(): void {
     Keyboard.dismiss();
     setChoosing(!choosing);
-    // The iOS calendar opens on today, and reports nothing for a tap on the day it shows.
-    if (value === null) onChange(today);
   }
 
   return (

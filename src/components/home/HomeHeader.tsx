@@ -20,7 +20,8 @@ export function HomeHeader(): ReactNode {
         <Icon icon={NotebookPen} color="action-label" size={23} />
       </View>
       <View className="ml-3 flex-1">
-        <Heading variant="title" aria-level={1}>
+        {/* The name is a logo, and keeps its size when text is large. */}
+        <Heading variant="wordmark" allowFontScaling={false} aria-level={1}>
           {t("common.appName")}
         </Heading>
         <Text variant="meta" className="-mt-1">

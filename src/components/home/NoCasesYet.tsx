@@ -3,6 +3,7 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useImportBackup } from "@/hooks/useImportBackup";
 import { useOpen } from "@/hooks/useOpen";
 
 import { NewCaseButton } from "../case/NewCaseButton";
@@ -11,7 +12,7 @@ import { Button, EmptyState, TextButton } from "../ui";
 export function NoCasesYet(): ReactNode {
   const { t } = useTranslation();
   const open = useOpen();
-  const importBackup = (): void => open("/import");
+  const importBackup = useImportBackup();
   return (
     <EmptyState icon={NotebookPen} title={t("home.empty.title")} message={t("home.empty.message")}>
       <NewCaseButton />

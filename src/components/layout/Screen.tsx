@@ -1,7 +1,9 @@
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { KeepToastsAbove } from "@/stores/toast";
 
 import { DoubleTapShield } from "./DoubleTapShield";
 
@@ -18,6 +20,8 @@ interface ScreenProps {
 /** The frame of every screen. It shrinks for the keyboard, so the bottom bar stays above it. */
 export function Screen({ header, actions, step, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const keepToastsAbove = use(KeepToastsAbove);
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -26,21 +30,24 @@ export function Screen({ header, actions, step, children }: ScreenProps): ReactN
     >
       <View
         className={header ? "border-b border-hairline bg-surface" : "bg-background"}
-        style={{ paddingTop: insets.top }}
+        style={{ ...sides, paddingTop: insets.top }}
       >
         {header ? (
           <View className="min-h-16 flex-row items-center px-2.5 py-2">{header}</View>
         ) : null}
       </View>
-      <View role="main" className="flex-1 bg-background">
+      <View role="main" className="flex-1 bg-background" style={sides}>
         {children}
       </View>
       <View
         className={actions ? "border-t border-hairline bg-surface" : "bg-background"}
-        style={{ paddingBottom: insets.bottom }}
+        style={{ ...sides, paddingBottom: insets.bottom }}
       >
         {actions ? (
-          <View className="flex-row flex-wrap items-center gap-2.5 px-5 py-3">
+          <View
+            className="flex-row flex-wrap items-center gap-2.5 px-5 py-3"
+            onLayout={({ nativeEvent }) => keepToastsAbove(nativeEvent.layout.height)}
+          >
             {actions}
             <DoubleTapShield key={step} />
           </View>

@@ -26,9 +26,9 @@ export function Chip(props: ChipProps): ReactNode {
       aria-checked={role === "button" ? undefined : selected}
       onPress={() => onPress()}
       onLayout={props.onLayout}
-      className={`max-w-60 flex-row items-center justify-center gap-1.5 rounded-card border px-4 ${look}`}
+      className={`max-w-full flex-row items-center justify-center gap-1.5 rounded-card border px-4 ${look}`}
     >
-      <Text variant="label" color={color} numberOfLines={2} className="shrink">
+      <Text variant="label" color={color} numberOfLines={2} className="max-w-[16rem] shrink">
         {label}
       </Text>
       {endIcon && <Icon icon={endIcon} color={color} size={16} />}

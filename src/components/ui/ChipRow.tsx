@@ -44,7 +44,7 @@ export function ChipRow<Value>({ label, options, value, onChange }: ChoiceProps<
       scrollEventThrottle={100}
       className="-mx-5 shrink-0 grow-0"
     >
-      <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-5">
+      <View role="radiogroup" aria-label={label} className="flex-row items-center gap-2 px-5">
         {options.slice(0, drawn).map((option, index) => (
           <Chip
             key={index}

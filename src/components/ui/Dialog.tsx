@@ -6,14 +6,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shadows } from "@/theme";
 
 import { Heading } from "./Heading";
-import { Overlay, Scrim, type OverlayProps } from "./Overlay";
+import { Overlay, type OverlayProps } from "./Overlay";
 import { Text } from "./Text";
 
 interface DialogProps extends OverlayProps {
   message?: string;
 }
 
-/** Mount it to show it. For a plain question, `useAsk` does this in one awaited call. */
+/**
+ * Mount it to show it. A tap outside does not close it, since that could lose what was typed.
+ * For a plain question, `useAsk` does all this in one awaited call.
+ */
 export function Dialog({ message, children, ...overlay }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
@@ -23,7 +26,6 @@ export function Dialog({ message, children, ...overlay }: DialogProps): ReactNod
           className="flex-1 justify-center px-5"
           style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}
         >
-          <Scrim onPress={overlay.onClose} />
           <View
             className="w-full max-w-[420px] shrink self-center rounded-card bg-surface"
             style={shadows.floating}

@@ -1,4 +1,6 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { Pressable } from "react-native-gesture-handler";
 
 const AT_REST = { minHeight: 44, minWidth: 44 };
@@ -14,13 +16,18 @@ interface GestureRowProps {
 
 /** A full-width control in a scrolling list. Its touch is a native gesture, which a scroll cancels. */
 export function GestureRow({ label, expanded, onPress, children }: GestureRowProps): ReactNode {
+  const { t } = useTranslation();
+  const speaksState = Platform.OS === "ios" && expanded !== undefined;
   return (
     <Pressable
       accessibilityRole="button"
       accessibilityLabel={label}
-      // The native button reads only the older prop, and a browser only the newer.
+      // Android, a browser and iOS each read this state from a different prop.
       accessibilityState={{ expanded }}
       aria-expanded={expanded}
+      accessibilityValue={
+        speaksState ? { text: t(expanded ? "common.expanded" : "common.collapsed") } : undefined
+      }
       onPress={() => onPress()}
       style={({ pressed }) => (pressed ? PRESSED : AT_REST)}
     >

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { Text, type TextProps } from "./Text";
 
@@ -12,7 +12,10 @@ interface LiveTextProps extends TextProps {
 export function LiveText({ role = "status", ...rest }: LiveTextProps): ReactNode {
   const message = rest.children;
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    // Unless it is queued, VoiceOver's own speech after a tap cuts it off.
+    if (Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   return <Text role={role} {...rest} />;
 }

@@ -3,7 +3,7 @@ import { Modal, Platform, View } from "react-native";
 
 export interface OverlayProps {
   title: string;
-  /** Called for the scrim, Android's back and the Escape key. */
+  /** Called for Android's back, VoiceOver's escape gesture and the Escape key. */
   onClose(): void;
   /**
    * Hides the overlay and runs once it has gone. iOS drops a share sheet or a second dialog that
@@ -25,6 +25,7 @@ export function Overlay({ title, onClose, leaveThen, children }: OverlayProps): 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
       aria-label={title}
       visible={!leaveThen}
       onRequestClose={onClose}
@@ -34,16 +35,5 @@ export function Overlay({ title, onClose, leaveThen, children }: OverlayProps): 
         {children}
       </View>
     </Modal>
-  );
-}
-
-/** Catches a tap outside the panel. Screen readers and keyboards use the panel's own button. */
-export function Scrim({ onPress }: { onPress(): void }): ReactNode {
-  return (
-    <View
-      className="absolute inset-0"
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
-    />
   );
 }

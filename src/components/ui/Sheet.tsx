@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Heading } from "./Heading";
 import { IconButton } from "./IconButton";
-import { Overlay, Scrim, type OverlayProps } from "./Overlay";
+import { Overlay, type OverlayProps } from "./Overlay";
 
 const SLIDE = { duration: 200 };
 
@@ -19,6 +19,17 @@ function Background({ style }: Pick<ViewProps, "style">): ReactNode {
 
 function Handle(): ReactNode {
   return <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />;
+}
+
+/** Catches a tap outside the sheet. Screen readers and keyboards use its Close button. */
+function Scrim({ onPress }: { onPress(): void }): ReactNode {
+  return (
+    <View
+      className="absolute inset-0"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+    />
+  );
 }
 
 /** Mount it to show it. For a list of choices, `useAsk` does this in one awaited call. */
@@ -39,10 +50,19 @@ export function Sheet({ children, ...overlay }: OverlayProps): ReactNode {
           animationConfigs={SLIDE}
           topInset={insets.top + 24}
           enablePanDownToClose
+          // Otherwise the sheet takes the drags meant for a chip row or a calendar inside it.
+          enableContentPanningGesture={false}
           onClose={overlay.onClose}
         >
           <BottomSheetScrollView>
-            <View className="gap-2.5 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+            <View
+              className="gap-2.5 px-5"
+              style={{
+                marginLeft: insets.left,
+                marginRight: insets.right,
+                paddingBottom: insets.bottom + 20,
+              }}
+            >
               <View className="-mr-2.5 flex-row items-center">
                 <Heading variant="title" className="flex-1">
                   {overlay.title}

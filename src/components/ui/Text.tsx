@@ -10,6 +10,7 @@ const VARIANTS = {
   body: { classes: "font-plain text-base pt-[3px]", color: "body" },
   strong: { classes: "font-strong text-base pt-1", color: "heading" },
   title: { classes: "font-strong text-title pt-1", color: "heading" },
+  wordmark: { classes: "font-strong text-[19px] leading-[26px] pt-1", color: "heading" },
   figure: { classes: "font-strong text-figure pt-1", color: "heading" },
 } as const;
 
@@ -35,7 +36,7 @@ export function Text({ variant = "body", color, className = "", ...rest }: TextP
   const look = VARIANTS[variant];
   return (
     <NativeText
-      className={`${look.classes} ${COLORS[color ?? look.color]} ${className}`}
+      className={`min-w-0 ${look.classes} ${COLORS[color ?? look.color]} ${className}`}
       {...rest}
     />
   );

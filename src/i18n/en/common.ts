@@ -10,6 +10,8 @@ export const common = {
   delete: "Delete",
   done: "Done",
   edit: "Edit",
+  expanded: "expanded",
+  collapsed: "collapsed",
   ok: "OK",
   save: "Save",
   undo: "Undo",
