@@ -1,26 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import type { Case } from "@/core/case/case";
-import { openNotebook } from "@/core/notebook/notebook";
-import type { Notebook } from "@/core/notebook/types";
-import { runAtOnce } from "@/core/work/job";
-
-import { createMapStore } from "./standIns/mapStore";
-
 const ENTRIES_AT_A_TIME = 2000;
-
-/** What the store holds once the app has taken in these cases and the notice is accepted. */
-export function entriesFor(
-  cases: readonly Case[],
-  prepare?: (notebook: Notebook) => void,
-): [string, string][] {
-  const entries = new Map<string, string>();
-  const notebook = openNotebook(createMapStore(entries));
-  notebook.updateSettings({ noticeAccepted: true });
-  runAtOnce(notebook.applyBatch({ cases, exported: true }));
-  prepare?.(notebook);
-  return [...entries];
-}
 
 /** Fills the preview's store before it is opened, for tests, screenshots and the benchmark. */
 export async function seedBrowser(page: Page, entries: [string, string][]): Promise<void> {

@@ -2,10 +2,20 @@ import { readFile } from "node:fs/promises";
 
 import { test as base, expect } from "@playwright/test";
 
-import { entriesFor, seedBrowser } from "../dev/seed";
+import { entriesFor } from "../dev/samples/storeEntries";
+import { seedBrowser } from "../dev/seed";
 
 export { makeCase } from "../test/support/cases";
 export { expect };
+
+export const backupOf = (cases) =>
+  JSON.stringify({
+    format: "case-notebook-backup",
+    schemaVersion: 1,
+    exportedAt: "2026-06-01T00:00:00.000Z",
+    cases,
+    synonymGroups: [],
+  });
 
 /** The app as a user meets it. Screens further down the stack stay in the page, but hidden. */
 export function drive(page) {
