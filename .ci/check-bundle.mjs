@@ -1,6 +1,6 @@
 // Checks the output of `expo export --source-maps` for one platform.
 import assert from "node:assert/strict";
-import { readFileSync, statSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 const MAX_BYTECODE_MB = 6;
@@ -17,6 +17,10 @@ assert.ok(sources.includes("/src/services/store.ts"), "The phone's services aren
 const strays = sources.filter((source) => NOT_SHIPPED.test(source));
 assert.equal(strays.length, 0, `The ${platform} bundle holds ${strays.join(", ")}`);
 
-const megabytes = statSync(join(folder, bundle)).size / 1e6;
+// A second Metro, started during the export, empties the styles without any error.
+const bytecode = readFileSync(join(folder, bundle));
+assert.ok(bytecode.includes("--scrim"), "The theme's compiled styles aren't in the bundle");
+
+const megabytes = bytecode.length / 1e6;
 console.log(`${platform}: ${megabytes.toFixed(2)} MB of bytecode from ${sources.length} files`);
 assert.ok(megabytes < MAX_BYTECODE_MB, `The bytecode must stay under ${MAX_BYTECODE_MB} MB`);
