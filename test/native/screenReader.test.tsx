@@ -1,4 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { makeCase } from "../support/cases";
 import { announcements, renderApp, tap, typeIn } from "../support/renderApp";
@@ -37,9 +38,12 @@ test("the number of search results is spoken, and so is finding none", async () 
 
 test("an editor section says whether it is open", async () => {
   await renderApp({ url: "/editor" });
-  expect(screen.getByRole("button", { name: "Patient" })).toBeCollapsed();
+  const section = () => screen.getByRole("button", { name: "Patient" });
+  expect(section()).toBeCollapsed();
   await tap("Patient");
-  expect(screen.getByRole("button", { name: "Patient" })).toBeExpanded();
+  expect(section()).toBeExpanded();
+  // The iOS gesture button drops the expanded state, and speaks only a value.
+  if (Platform.OS === "ios") expect(section()).toHaveAccessibilityValue({ text: /expanded/i });
 });
 
 test("a field's error is spoken, and read again with the field", async () => {
