@@ -19,7 +19,7 @@ function sensesOfWord({ tokens, words }: Passage, at: number, language: Language
   const term = termOf(tokens[at]!);
   const corrections = language.isListed(term)
     ? []
-    : nearSpellingsOf(words[at]!.word, term, { language, occurrences: () => 1 });
+    : nearSpellingsOf(words[at]!.word, term, { language, casesWith: () => 1 });
   return [term, ...corrections].flatMap((form): Sense[] => [
     form,
     ...familyOf(form, language.vocabulary),

@@ -15,6 +15,8 @@ import type { SearchEngine, SearchResults } from "./types";
 const CHUNKS_KEPT = { indexing: 200_000, atRest: 5_000 };
 /** Words that no case uses any more are tolerated up to this many, or as many as are in use. */
 const UNUSED_TERMS_KEPT = 10_000;
+/** Removing a case costs more than adding one, so a batch of over a quarter of them starts afresh. */
+const SMALLEST_BATCH_TO_START_AFRESH = 500;
 const HITS_READ_FOR_OTHER_WORDS = 20;
 
 function search(
@@ -24,7 +26,7 @@ function search(
 ): SearchResults {
   const { reader } = index.language;
   const plan = planQuery(query, index);
-  const { total, top } = rank(scoreCases(plan, index), index, allows);
+  const { total, top } = rank(scoreCases(plan, index), index.cases(), allows);
   let matcher: Matcher | undefined;
   const match: Matcher = (record) => (matcher ??= createMatcher(plan, reader))(record);
   return {
@@ -52,38 +54,35 @@ export function createSearchEngine(): SearchEngine {
     return built;
   }
 
-  function requeue(records: readonly Case[]): void {
-    for (const record of records) if (!queue.has(record.id)) queue.set(record.id, record);
+  function isBetterToStartAfresh({ size, termsInUse, language }: CaseIndex): boolean {
+    return (
+      queue.size > Math.max(size / 4, SMALLEST_BATCH_TO_START_AFRESH) ||
+      language.vocabulary.size - termsInUse > Math.max(termsInUse, UNUSED_TERMS_KEPT)
+    );
   }
 
-  function startAfreshIfMostWordsAreUnused(): void {
-    const inUse = index().termsInUse();
-    if (index().language.vocabulary.size - inUse <= Math.max(inUse, UNUSED_TERMS_KEPT)) return;
-    requeue(index().records());
-    built = undefined;
-  }
-
-  function apply(id: string): void {
+  function apply(id: string, to: CaseIndex): void {
+    if (to.has(id) && isBetterToStartAfresh(to)) {
+      for (const record of to.cases())
+        if (record && !queue.has(record.id)) queue.set(record.id, record);
+      built = undefined;
+      return;
+    }
     const record = queue.get(id);
     queue.delete(id);
-    const displaced = index().remove(id);
-    if (record) index().add(record);
-    index().language.reader.forgetBeyond(CHUNKS_KEPT.indexing);
-    if (displaced.length === 0) return;
-    requeue(displaced);
-    startAfreshIfMostWordsAreUnused();
+    to.remove(id);
+    if (record) to.add(record);
+    to.language.reader.forgetBeyond(CHUNKS_KEPT.indexing);
   }
 
   function* catchUp(): Job<void> {
-    // A Map's iterator also meets the entries that are added while it runs.
-    const ids = queue.keys();
     let done = 0;
     let progress = 0;
     for (;;) {
       if (!index().language.loadNextGroup()) {
-        const next = ids.next();
+        const next = queue.keys().next();
         if (next.done) break;
-        apply(next.value);
+        apply(next.value, index());
         done++;
         progress = Math.max(progress, done / (done + queue.size));
       }

@@ -52,7 +52,7 @@ function giveaways(text: string, language: Language): Pattern[] {
     names.length > 0
       ? names.flatMap(({ concepts }) => concepts).flatMap((concept) => concept.wordings)
       : [Array.from(tokens, termOf)].filter((whole) => whole.length > 0);
-  const usage = { language, occurrences: () => 1 };
+  const usage = { language, casesWith: () => 1 };
   return tellingWords(diagnosis, names, language)
     .flatMap((word) => expand(language.reader.passageOf(word), usage).flat())
     .concat(wordings.map((wording) => patternFor(0, wording, WEIGHT.typed)));

@@ -11,8 +11,8 @@ export interface Passage {
   words: { word: string; start: number; end: number }[];
 }
 
-/** Most chunks: a word that is no shorthand or contraction, and perhaps a comma or full stop. */
-const ORDINARY = /^(?![vdcs]{4})[a-z]+(?<!nt|nnot)[,.]?$/;
+/** Apart from a comma or full stop, most chunks are a word that is no shorthand or contraction. */
+const ORDINARY = /^(?![vdcs]{4})[a-z]+(?<!nt|nnot)$/;
 
 function gapAtEnd(chunk: string): number {
   const last = chunk[chunk.length - 1];
@@ -74,10 +74,9 @@ export class Reader {
     const words: Passage["words"] = [];
     let offset = 0;
     for (const chunk of text.split(" ")) {
-      const lower = chunk.toLowerCase();
-      if (ORDINARY.test(lower)) {
-        const word = gapAtEnd(lower) ? lower.slice(0, -1) : lower;
-        words.push({ word, start: offset, end: offset + word.length });
+      const bare = (gapAtEnd(chunk) ? chunk.slice(0, -1) : chunk).toLowerCase();
+      if (ORDINARY.test(bare)) {
+        words.push({ word: bare, start: offset, end: offset + bare.length });
       } else {
         for (const { word, start, end } of scan(chunk)) {
           if (word) words.push({ word, start: offset + start, end: offset + end });
@@ -94,17 +93,21 @@ export class Reader {
   }
 
   private learn(chunk: string): Token | Token[] {
-    const lower = chunk.toLowerCase();
-    let read: Token | Token[];
-    if (ORDINARY.test(lower)) {
-      const gap = gapAtEnd(lower);
-      read = this.vocabulary.learn(gap ? lower.slice(0, -1) : lower) | gap;
-    } else {
-      read = scan(chunk)
-        .filter(({ word }, i) => i === 0 || word)
-        .map(({ word, marks }) => (word ? this.vocabulary.learn(word) | marks : marks));
+    const gap = gapAtEnd(chunk);
+    const word = (gap ? chunk.slice(0, -1) : chunk).toLowerCase();
+    let token = word === chunk ? undefined : this.chunks.get(word);
+    if (token === undefined && ORDINARY.test(word)) {
+      token = this.vocabulary.learn(word);
+      if (word !== chunk) this.chunks.set(word, token);
     }
+    const read = typeof token === "number" ? token | gap : this.scanned(chunk);
     this.chunks.set(chunk, read);
     return read;
+  }
+
+  private scanned(chunk: string): Token[] {
+    return scan(chunk)
+      .filter(({ word }, i) => i === 0 || word)
+      .map(({ word, marks }) => (word ? this.vocabulary.learn(word) | marks : marks));
   }
 }

@@ -42,13 +42,25 @@ function areSigns(run: Piece[], endsChunk: boolean): boolean {
   // Discharge and subcutaneous.
   if ((letters === "dc" || letters === "sc") && run[0]!.after === "/") return false;
   if (run.length > 2 || (run.length === 2 && letters.includes("v"))) return true;
-  if (run.some((piece) => piece.after.startsWith("+") && (run.length > 1 || endsChunk)))
-    return true;
   // In "D-dimer" the hyphen only joins.
   return after.startsWith("+") || (after.startsWith("-") && (endsChunk || after.length > 1));
 }
 
-/** Gives each initial that stands for a sign one form, "v+", however it was written. */
+/** Gives each sign one form, "v+", however it was written. A minus at the end is for them all. */
+function rewriteAsSigns(run: Piece[]): void {
+  const last = run[run.length - 1]!;
+  const isDenied = last.after.startsWith("-");
+  for (const piece of run) {
+    const rest = piece.after.replace(/^\++/, "");
+    const pluses = piece.after.length - rest.length;
+    piece.word = `${piece.word[0]}+`;
+    piece.end += pluses;
+    // After a plus, a hyphen is a dash.
+    if (piece === last) piece.after = pluses > 0 ? rest.replace(/^-/, ":") : rest;
+    else piece.after = pluses === 0 && (isDenied || rest.startsWith("-")) ? "-/" : "/";
+  }
+}
+
 function readSigns(pieces: Piece[]): void {
   for (let first = 1; first < pieces.length; first++) {
     const before = pieces[first - 1]!;
@@ -57,17 +69,7 @@ function readSigns(pieces: Piece[]): void {
     let last = first;
     while (JOINER.test(pieces[last]!.after) && INITIAL.test(pieces[last + 1]?.word ?? "")) last++;
     const run = pieces.slice(first, last + 1);
-    if (areSigns(run, last === pieces.length - 1)) {
-      for (const piece of run) {
-        const rest = piece.after.replace(/^\++/, "");
-        const pluses = piece.after.length - rest.length;
-        piece.word = `${piece.word[0]}+`;
-        piece.end += pluses;
-        // After a plus, a hyphen is a dash.
-        piece.after = pluses > 0 ? rest.replace(/^-/, ":") : rest;
-        if (piece.after === "" && piece !== pieces[last]) piece.after = "/";
-      }
-    }
+    if (areSigns(run, last === pieces.length - 1)) rewriteAsSigns(run);
     first = last;
   }
 }

@@ -1,24 +1,29 @@
-const RULES: readonly (readonly [RegExp, string])[] = [
-  [/ae(?=.)/g, "e"], // anaemia, but not larvae
-  [/(?<!^t|^sh)oe(?!s?$)/g, "e"], // oedema, but not toenail
-  [/([aeiou][^aeiou]+i?)our/, "$1or"], // tumour, but not scours
-  [/([tbv])re(s?)$/, "$1er$2"], // goitre
-  [/(...[iy])z(?=[eai])/, "$1s"], // catheterize
-  [/sulph/, "sulf"],
-  [/leuc(?=[eo])/, "leuk"],
-  [/^cephal(?=ex|os)/, "cefal"],
-  [/moul(?=[dt])/, "mol"],
-  [/^grey/, "gray"],
-  [/logue/, "log"],
-  [/gramme(s?)$/, "gram$1"],
-  [/^(lic|def)enc/, "$1ens"],
-];
+interface Rule {
+  /** Letters that the word must hold. Looking for them is far quicker than trying the pattern. */
+  hint: string;
+  from: RegExp;
+  to: string;
+}
 
-/** One test spares most words all of the rules. */
-const MAY_DIFFER = /[ao]e|ou[rl]|res?$|z|ulph|leuc|^ceph|^grey|ogue|mme|[cf]enc/;
+const RULES: readonly Rule[] = [
+  { hint: "ae", from: /ae(?=.)/g, to: "e" }, // anaemia, but not larvae
+  { hint: "oe", from: /(?<!^t|^sh)oe(?!s?$)/g, to: "e" }, // oedema, but not toenail
+  { hint: "ou", from: /([aeiou][^aeiou]+i?o(?=ur)|mo(?=ul[dt]))u/, to: "$1" }, // tumour, moult
+  { hint: "re", from: /([tbv])re(s?)$/, to: "$1er$2" }, // goitre
+  { hint: "z", from: /(...[iy])z(?=[eai])/, to: "$1s" }, // catheterize
+  { hint: "ph", from: /(sul|^ce(?=phal(?:ex|os)))ph/, to: "$1f" }, // sulphur, cephalexin
+  { hint: "leuc", from: /leuc(?=[eo])/, to: "leuk" },
+  { hint: "grey", from: /^grey/, to: "gray" },
+  { hint: "logue", from: /logue/, to: "log" },
+  { hint: "gramme", from: /gramme(s?)$/, to: "gram$1" },
+  { hint: "ence", from: /^(lic|def)ence/, to: "$1ense" },
+];
 
 /** The one spelling that a word's UK and US forms share. It is a key, never shown. */
 export function respell(word: string): string {
-  if (word.length < 4 || !MAY_DIFFER.test(word)) return word;
-  return RULES.reduce((spelt, rule) => spelt.replace(rule[0], rule[1]), word);
+  if (word.length < 4) return word;
+  let spelt = word;
+  for (const { hint, from, to } of RULES)
+    if (spelt.indexOf(hint) >= 0) spelt = spelt.replace(from, to);
+  return spelt;
 }

@@ -1,92 +1,128 @@
 import type { Term } from "./token";
+import { withRoom } from "./tokenBuffer";
 
-export interface Spelling {
+interface Spelling {
   word: string;
   term: Term;
 }
 
-interface Shelf {
-  words: string[];
-  terms: Term[];
-  letterSets: number[];
-}
-
-const SHORTEST = 3;
+const SHORT_START = 3;
+const LONG_START = 6;
 const LONGEST = 40;
+const LETTERS = 26;
+const BUCKET_BITS = 16;
+const HASH_SHIFT = 32 - BUCKET_BITS;
+const HASH_FACTOR = 92_821_597;
 
 /** One bit for each letter that the word holds. */
 function letterSet(word: string): number {
   let set = 0;
-  for (let i = word.length - 1; i >= 0; i--) set |= 1 << (word.charCodeAt(i) % 26);
+  for (let i = word.length - 1; i >= 0; i--) set |= 1 << (word.charCodeAt(i) % LETTERS);
   return set;
 }
 
-const shelfKey = (word: string, length: number): number => word.charCodeAt(0) * 64 + length;
+function hashOfStart(word: string, length: number): number {
+  let hash = 0;
+  for (let i = 0; i < length; i++) hash = (hash * 31 + word.charCodeAt(i)) & 0x3ffffff;
+  return hash;
+}
 
 const CONSONANTS = ~letterSet("aeiouyh");
 
-/**
- * Finds words by how they are spelt. They are shelved by first letter and length, and comparing
- * letter sets dismisses nearly all of a shelf without reading a word.
- */
-export class SpellingIndex {
-  private readonly shelves = new Map<number, Shelf>();
+/** Lists of word numbers by hashed key, each linked from its newest word down to 0. */
+class Chains {
+  readonly heads = new Int32Array(1 << BUCKET_BITS);
+  next: Int32Array = new Int32Array(0);
 
-  add(word: string, term: Term): void {
-    if (word.length < SHORTEST || word.length > LONGEST || word < "a") return;
-    const key = shelfKey(word, word.length);
-    let shelf = this.shelves.get(key);
-    if (!shelf) this.shelves.set(key, (shelf = { words: [], terms: [], letterSets: [] }));
-    const place = shelf.words.length;
-    shelf.words[place] = word;
-    shelf.terms[place] = term;
-    shelf.letterSets[place] = letterSet(word);
+  first(key: number): number {
+    return this.heads[(key * HASH_FACTOR) >>> HASH_SHIFT]!;
   }
 
-  /** The longer words that begin with `start`. */
+  add(key: number, number: number): void {
+    const bucket = (key * HASH_FACTOR) >>> HASH_SHIFT;
+    this.next = withRoom(this.next, number + 1);
+    this.next[number] = this.heads[bucket]!;
+    this.heads[bucket] = number;
+  }
+}
+
+/** Finds words by how they begin, or by the letters that they hold. */
+export class SpellingIndex {
+  private readonly words = [""];
+  private terms: Int32Array = new Int32Array(0);
+  private letterSets: Int32Array = new Int32Array(0);
+  private readonly byShortStart = new Chains();
+  private readonly byLongStart = new Chains();
+  private readonly byLetters = new Chains();
+
+  get byteLength(): number {
+    return [this.byShortStart, this.byLongStart, this.byLetters]
+      .flatMap(({ heads, next }) => [heads, next])
+      .concat([this.terms, this.letterSets])
+      .reduce((sum, array) => sum + array.byteLength, 0);
+  }
+
+  add(word: string, term: Term): void {
+    if (word.length < SHORT_START || word.length > LONGEST || word < "a") return;
+    const number = this.words.push(word) - 1;
+    const letters = letterSet(word);
+    (this.terms = withRoom(this.terms, number + 1))[number] = term;
+    (this.letterSets = withRoom(this.letterSets, number + 1))[number] = letters;
+    this.byLetters.add(letters + word.charCodeAt(0), number);
+    this.byShortStart.add(hashOfStart(word, SHORT_START), number);
+    if (word.length > LONG_START) this.byLongStart.add(hashOfStart(word, LONG_START), number);
+  }
+
+  /** The longer words that begin with `start`, which has at least three letters. */
   startingWith(start: string): Spelling[] {
-    const found: Spelling[] = [];
+    const { words, letterSets } = this;
+    const isLong = start.length >= LONG_START;
+    const chains = isLong ? this.byLongStart : this.byShortStart;
     const wanted = letterSet(start);
-    for (const { words, terms, letterSets } of this.shelvesFor(start, start.length + 1, LONGEST)) {
-      for (let i = 0, count = words.length; i < count; i++) {
-        if ((letterSets[i]! & wanted) === wanted && words[i]!.startsWith(start)) {
-          found.push({ word: words[i]!, term: terms[i]! });
-        }
-      }
+    const found: Spelling[] = [];
+    const key = hashOfStart(start, isLong ? LONG_START : SHORT_START);
+    for (let number = chains.first(key); number !== 0; number = chains.next[number]!) {
+      if ((letterSets[number]! & wanted) !== wanted) continue;
+      const word = words[number]!;
+      if (word !== start && word.startsWith(start)) found.push({ word, term: this.terms[number]! });
     }
     return found;
   }
 
   /**
-   * Candidates for a misspelling: words of about the same length that lack at most one of its
-   * letters and add at most one, or that differ only in their vowels.
+   * Candidates for a misspelling: words with its first letter and about its length that lack at
+   * most one of its letters and add at most one, with no more than `changes` of the two together.
    */
-  resembling(word: string): Spelling[] {
-    const found: Spelling[] = [];
+  resembling(word: string, changes: number): Spelling[] {
+    const { words, letterSets } = this;
+    const { heads, next } = this.byLetters;
     const own = letterSet(word);
-    for (const shelf of this.shelvesFor(word, word.length - 2, word.length + 2)) {
-      const { words, terms, letterSets } = shelf;
-      for (let i = 0, count = words.length; i < count; i++) {
-        const differing = letterSets[i]! ^ own;
-        const lacked = differing & own;
-        if (lacked & (lacked - 1)) continue;
-        const added = differing ^ lacked;
-        if (added & (added - 1)) continue;
-        const other = words[i]!;
-        const lengthGap = other.length - word.length;
-        const mayBeOneEdit =
-          lengthGap === 0 || (lengthGap === 1 && !lacked) || (lengthGap === -1 && !added);
-        if (mayBeOneEdit || !(differing & CONSONANTS)) found.push({ word: other, term: terms[i]! });
+    const initial = word.charCodeAt(0);
+    const found: Spelling[] = [];
+    const others = ~own & ((1 << LETTERS) - 1);
+    // Each loop takes one letter after another out of a set, and ends with none.
+    for (let toLack = changes > 0 ? own : 0, lacked = -1; lacked !== 0; toLack ^= lacked) {
+      lacked = toLack & -toLack;
+      for (
+        let toAdd = changes > (lacked ? 1 : 0) ? others : 0, added = -1;
+        added !== 0;
+        toAdd ^= added
+      ) {
+        added = toAdd & -toAdd;
+        const letters = own - lacked + added;
+        const bucket = ((letters + initial) * HASH_FACTOR) >>> HASH_SHIFT;
+        for (let number = heads[bucket]!; number !== 0; number = next[number]!) {
+          if (letterSets[number] !== letters) continue;
+          const other = words[number]!;
+          const longer = other.length - word.length;
+          const mayBeOneEdit =
+            longer === 0 || (longer === 1 && !lacked) || (longer === -1 && !added);
+          const mayBeVowels = !((lacked | added) & CONSONANTS) && Math.abs(longer) <= 2;
+          if (other[0] === word[0] && (mayBeOneEdit || mayBeVowels)) {
+            found.push({ word: other, term: this.terms[number]! });
+          }
+        }
       }
-    }
-    return found;
-  }
-
-  private shelvesFor(word: string, shortest: number, longest: number): Shelf[] {
-    const found: Shelf[] = [];
-    for (let length = shortest; length <= Math.min(longest, LONGEST); length++) {
-      const shelf = this.shelves.get(shelfKey(word, length));
-      if (shelf) found.push(shelf);
     }
     return found;
   }

@@ -6,9 +6,8 @@ const IRREGULAR = new Map(
     bacteria:bacterium septa:septum atria:atrium diverticula:diverticulum ganglia:ganglion
     cortices:cortex apices:apex femora:femur utis:uti emus:emu tegus:tegu degus:degu tzus:tzu
     ate:eat eaten:eat drank:drink bitten:bite bled:bleed fed:feed lost:lose fell:fall fallen:fall
-    threw:throw thrown:throw dying:die lying:lie tying:tie`).map(
-    (pair) => pair.split(":") as [string, string],
-  ),
+    threw:throw thrown:throw dying:die lying:lie tying:tie 1st:first 2nd:second
+    3rd:third 4th:fourth 5th:fifth`).map((pair) => pair.split(":") as [string, string]),
 );
 
 /** Words that would become another word if their ending went. */

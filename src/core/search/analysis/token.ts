@@ -18,8 +18,6 @@ export const STANCE = {
   denied: 3,
   /** "stop if any vomiting" */
   supposed: 4,
-  /** Its case has left the index. */
-  removed: 5,
 } as const;
 
 /** The punctuation after the word, weakest first. */

@@ -4,10 +4,16 @@ export interface TokenBuffer {
   length: number;
 }
 
+const GROWTH = 1.25;
+
 /** The same array if it holds `size` numbers, or else a larger copy. */
-export function withRoom(numbers: Int32Array, size: number): Int32Array {
+export function withRoom<Numbers extends Int32Array | Uint32Array>(
+  numbers: Numbers,
+  size: number,
+): Numbers {
   if (size <= numbers.length) return numbers;
-  const larger = new Int32Array(Math.max(size, Math.ceil(numbers.length * 1.5)));
+  const OfSameType = numbers.constructor as new (length: number) => Numbers;
+  const larger = new OfSameType(Math.ceil(size * GROWTH));
   larger.set(numbers);
   return larger;
 }

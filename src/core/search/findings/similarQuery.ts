@@ -12,7 +12,7 @@ function keyTermsOf(text: string, index: CaseIndex): string[] {
   const passage = index.language.reader.passageOf(text);
   return findingsIn(passage, index.language)
     .map((finding) => {
-      const uses = index.occurrences(termOf(passage.tokens[finding.end - 1]!));
+      const uses = index.casesWith(termOf(passage.tokens[finding.end - 1]!));
       const weight = Math.log(1 + index.size / (uses + 1)) * (finding.concepts.length ? 3 : 1);
       return { text: textOf(passage, finding), weight };
     })

@@ -1,76 +1,113 @@
 import type { Case } from "../../case/case";
 import type { Term } from "../analysis/token";
-import { FIELDS } from "../fields";
+import { withRoom, type TokenBuffer } from "../analysis/tokenBuffer";
+import { FIELDS, itemsOf } from "../fields";
 import type { Language } from "../language";
-import { CASES_PER_SEGMENT, Segment, type Totals } from "./segment";
+import { FieldStatistics } from "./fieldStatistics";
+import { pack, termAt, type PackedText, type Phrase } from "./packedText";
+import { findPhrase } from "./phrases";
+import { firstMention, slotOf, type Posting, type PostingList } from "./posting";
+import { PostingLists } from "./postingLists";
 
-/** A segment with this many removed cases is given up, so that edits leave no growing waste. */
-const MOST_REMOVED = CASES_PER_SEGMENT / 4;
-
+/** Which cases use which words. Each case has a small number, which is used again once it is free. */
 export class CaseIndex {
-  segments: Segment[] = [];
-  private open: Segment | undefined;
-  private readonly places = new Map<string, { segment: Segment; place: number }>();
-  private readonly totals: Totals = {
-    occurrences: new Int32Array(0),
-    words: FIELDS.map(() => 0),
-    filled: FIELDS.map(() => 0),
-  };
+  readonly fields = new FieldStatistics();
+  private readonly lists = new PostingLists();
+  private readonly numbers = new Map<string, number>();
+  private readonly freeNumbers: number[] = [];
+  private readonly records: (Case | undefined)[] = [];
+  private snapshot: (Case | undefined)[] | undefined;
+  private readonly texts: (PackedText | undefined)[] = [];
+  /** By slot: where the field begins in its case's text. The slot after the last marks the end. */
+  private starts: Int32Array = new Int32Array(0);
+  private readonly buffer: TokenBuffer = { tokens: new Int32Array(0), length: 0 };
 
   constructor(readonly language: Language) {}
 
   get size(): number {
-    return this.places.size;
+    return this.numbers.size;
+  }
+
+  get termsInUse(): number {
+    return this.lists.termsInUse;
   }
 
   get byteLength(): number {
-    return this.segments
-      .flatMap(({ tokens, links, heads, fieldLengths }) => [tokens, links, heads, fieldLengths])
-      .reduce((sum, array) => sum + array.byteLength, this.totals.occurrences.byteLength);
+    const { spellings } = this.language.vocabulary;
+    const parts = [this.lists, spellings, this.fields, this.starts, this.buffer.tokens];
+    const inTexts = this.texts.reduce((sum, text) => sum + (text?.marks.byteLength ?? 0), 0);
+    return parts.reduce((sum, part) => sum + part.byteLength, inTexts);
+  }
+
+  has(id: string): boolean {
+    return this.numbers.has(id);
+  }
+
+  /** The cases by number, as they are now: later changes leave the array alone. */
+  cases(): readonly (Case | undefined)[] {
+    return (this.snapshot ??= this.records.slice());
+  }
+
+  casesWith(term: Term): number {
+    return this.lists.casesWith(term);
   }
 
   /** The case must not be in the index already. */
   add(record: Case): void {
-    if (!this.open?.add(record, this.language)) {
-      this.open?.seal(this.language.vocabulary.size);
-      this.open = new Segment(this.totals);
-      this.segments.push(this.open);
-      this.open.add(record, this.language);
+    const { buffer, lists } = this;
+    const { reader, vocabulary } = this.language;
+    const number = this.freeNumbers.pop() ?? this.records.length;
+    const starts = (this.starts = withRoom(this.starts, slotOf(number + 1, 0)));
+    const first = slotOf(number, 0);
+    const end = first + FIELDS.length;
+    buffer.length = 0;
+    for (let slot = first; slot < end; slot++) {
+      const items = itemsOf(record, FIELDS[slot - first]!.name);
+      for (let i = 0; i < items.length; i++) if (items[i]) reader.append(items[i]!, buffer);
+      starts[slot + 1] = buffer.length;
     }
-    this.places.set(record.id, { segment: this.open, place: this.open.records.length - 1 });
-  }
-
-  /** Returns the rest of a segment that has become wasteful. Removing and adding them frees it. */
-  remove(id: string): Case[] {
-    const found = this.places.get(id);
-    if (!found) return [];
-    const { segment } = found;
-    segment.remove(found.place);
-    this.places.delete(id);
-    if (segment.removed === segment.records.length) {
-      this.segments = this.segments.filter((other) => other !== segment);
-    } else if (segment.removed !== MOST_REMOVED) {
-      return [];
+    lists.beginCase(vocabulary.size);
+    for (let slot = first; slot < end; slot++) {
+      if (starts[slot] === starts[slot + 1]) continue;
+      this.fields.fill(slot, lists.add(slot, buffer.tokens, starts[slot]!, starts[slot + 1]!));
     }
-    if (segment === this.open) this.open = undefined;
-    return segment.records.filter((record) => record !== undefined);
+    this.texts[number] = pack(buffer, vocabulary.size);
+    this.records[number] = record;
+    this.numbers.set(record.id, number);
+    this.snapshot = undefined;
   }
 
-  records(): Case[] {
-    return this.segments.flatMap(({ records }) => records.filter((record) => record !== undefined));
+  remove(id: string): void {
+    const number = this.numbers.get(id);
+    if (number === undefined) return;
+    const text = this.texts[number]!;
+    for (let at = 0; at < text.terms.length; at++) {
+      this.lists.remove(termAt(text, at), number);
+    }
+    FIELDS.forEach((_, field) => this.fields.clear(slotOf(number, field)));
+    this.texts[number] = this.records[number] = this.snapshot = undefined;
+    this.numbers.delete(id);
+    this.freeNumbers.push(number);
   }
 
-  /** How often the live cases use a term. */
-  occurrences(term: Term): number {
-    return this.totals.occurrences[term] ?? 0;
+  /** Where a word or phrase occurs. */
+  find(phrase: Phrase): PostingList {
+    let rarest: Term | undefined;
+    for (const term of phrase.terms) {
+      if (this.language.vocabulary.isStopTerm(term)) continue;
+      if (rarest === undefined || this.casesWith(term) < this.casesWith(rarest)) rarest = term;
+    }
+    if (rarest === undefined) return findPhrase(phrase, this.everySlot(), this.texts, this.starts);
+    const list = this.lists.listOf(rarest);
+    return phrase.terms.length === 1
+      ? list
+      : findPhrase(phrase, list.postings, this.texts, this.starts);
   }
 
-  termsInUse(): number {
-    return this.totals.occurrences.reduce((count, uses) => (uses > 0 ? count + 1 : count), 0);
-  }
-
-  /** Over the cases that fill the field. */
-  averageLength(field: number): number {
-    return this.totals.words[field]! / this.totals.filled[field]! || 1;
+  /** Stop words have no postings, so a phrase of nothing else may be anywhere. */
+  private everySlot(): Posting[] {
+    return Array.from(this.numbers.values()).flatMap((number) =>
+      FIELDS.map((_, field) => firstMention(slotOf(number, field), 0)),
+    );
   }
 }

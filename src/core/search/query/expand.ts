@@ -20,7 +20,7 @@ function splitsOf(word: string, vocabulary: Vocabulary): Term[][] {
   const splits: Term[][] = [];
   if (word.length > LONGEST_COMPOUND || /\d/.test(word)) return splits;
   for (let cut = 1; cut <= word.length - 3; cut++) {
-    const first = vocabulary.termOfForm(word.slice(0, cut));
+    const first = vocabulary.termOfBareWord(word.slice(0, cut));
     const second = first && vocabulary.termOfWord(word.slice(cut));
     if (first && second) splits.push([first, second]);
   }

@@ -1,89 +1,120 @@
 import { respell } from "../analysis/spelling";
 import type { Term } from "../analysis/token";
 import type { Language } from "../language";
-import { isNearSpelling } from "./misspelling";
+import { isNearSpelling, lettersThatMayChange } from "./misspelling";
 
-/** A language, and how often some body of notes uses each of its words. */
+/** A language, and how many cases of some notebook use each of its words. */
 export interface WordUsage {
   language: Language;
-  occurrences(term: Term): number;
+  casesWith(term: Term): number;
 }
 
-const SHORTEST_UNFINISHED = 3;
+/** The fewest letters from which a word is completed, by how sure it is to be whole already. */
+const SHORTEST_START = { unknown: 3, used: 4, listed: 6 };
+const SHORTEST_CLIPPING = 5;
 const SHORTEST_MISSPELT = 5;
 const MOST_COMPLETIONS = 30;
 /** Of two unlisted words that the notes both use, only a much rarer one is taken for a slip. */
 const RARITY_OF_A_SLIP = 3;
 
 /** What may be missing from an ending that stemming or respelling removes: "vomiti", "tumou". */
-const ENDING_RESTS = ["g", "ng", "d", "s", "r"];
+const ENDING_RESTS = ["g", "ng", "d", "s", "es", "r"];
 
-const commonestFirst = (terms: Term[], usage: WordUsage): Term[] =>
-  Array.from(new Set(terms)).sort((a, b) => usage.occurrences(b) - usage.occurrences(a) || a - b);
-
-function isInUse(term: Term, usage: WordUsage): boolean {
-  return usage.occurrences(term) > 0 || usage.language.isListed(term);
+function commonestFirst(terms: Term[], usage: WordUsage): Term[] {
+  if (terms.length < 2) return terms;
+  return Array.from(new Set(terms)).sort(
+    (a, b) => usage.casesWith(b) - usage.casesWith(a) || a - b,
+  );
 }
 
-/** The words that an unfinished one may become. A whole word that the notes use is left alone. */
+function isInUse(term: Term, usage: WordUsage): boolean {
+  return usage.casesWith(term) > 0 || usage.language.isListed(term);
+}
+
+/** The words that an unfinished one may become. */
 function completionsOf(word: string, term: Term, usage: WordUsage): Term[] {
-  const { language } = usage;
-  const { vocabulary } = language;
-  if (word.length < SHORTEST_UNFINISHED || /\d/.test(word)) return [];
-  const isFound = usage.occurrences(term) > 0;
-  if (isFound && word.length < (language.isListed(term) ? 6 : 4)) return [];
+  const { vocabulary } = usage.language;
+  const isUsed = usage.casesWith(term) > 0;
+  const kind = !isUsed ? "unknown" : usage.language.isListed(term) ? "listed" : "used";
+  if (word.length < SHORTEST_START[kind]) return [];
 
   const starts = [respell(word)];
   // Half of a UK "ae" or "oe".
-  if (word.length > SHORTEST_UNFINISHED && /[ao]e?$/.test(word) && !isFound) {
-    starts.push(respell(word.replace(/[ao]e?$/, "e")));
-  }
-  const longer = starts.flatMap((start) => vocabulary.spellings.startingWith(start));
-  const ended = isFound ? [] : ENDING_RESTS.map((rest) => vocabulary.termOfWord(word + rest));
-  const terms = [...ended, ...longer.map((spelling) => spelling.term)].filter(
-    (other): other is Term => other !== undefined && other !== term && isInUse(other, usage),
-  );
+  if (!isUsed && /...[ao]e?$/.test(word)) starts.push(respell(word.replace(/[ao]e?$/, "e")));
+  const terms = starts
+    .flatMap((start) => vocabulary.spellings.startingWith(start))
+    .map((spelling) => spelling.term)
+    .concat(isUsed ? [] : ENDING_RESTS.flatMap((rest) => vocabulary.termOfWord(word + rest) ?? []))
+    .filter((other) => other !== term && isInUse(other, usage));
   return commonestFirst(terms, usage).slice(0, MOST_COMPLETIONS);
+}
+
+/** A listed word as notes cut it short: "diarr", but not "hyper", which could become many. */
+function clippingsOf(term: Term, { language }: WordUsage): Term[] {
+  const { vocabulary } = language;
+  const stem = vocabulary.stemOf(term);
+  const clippings: Term[] = [];
+  for (let length = SHORTEST_CLIPPING; length < stem.length && language.isListed(term); length++) {
+    const clipped = vocabulary.termOfStem(stem.slice(0, length));
+    if (clipped === undefined || language.isListed(clipped) || language.isRoutine(clipped))
+      continue;
+    const isAmbiguous = vocabulary.spellings
+      .startingWith(stem.slice(0, length))
+      .some((other) => language.isListed(other.term) && other.word[length] !== stem[length]);
+    if (!isAmbiguous) clippings.push(clipped);
+  }
+  return clippings;
+}
+
+/** Two words that are both listed, or both in common use, are two words. */
+function mayBeOneWord(a: Term, b: Term, usage: WordUsage): boolean {
+  const { language } = usage;
+  if (language.isListed(a) || language.isListed(b))
+    return language.isListed(a) !== language.isListed(b);
+  const rarer = Math.min(usage.casesWith(a), usage.casesWith(b));
+  return rarer <= 1 || rarer * RARITY_OF_A_SLIP <= Math.max(usage.casesWith(a), usage.casesWith(b));
 }
 
 /** Misspellings of the word in the notes, or the words that it is a misspelling of. */
 export function nearSpellingsOf(word: string, term: Term, usage: WordUsage): Term[] {
-  const { language } = usage;
-  const { vocabulary } = language;
+  const { vocabulary } = usage.language;
   if (word.length < SHORTEST_MISSPELT) return [];
-  const typed = respell(word);
-  const uses = usage.occurrences(term);
+  const stem = vocabulary.stemOf(term);
+  const spelling = respell(word);
   // A word found nowhere is surely mistyped, so more is allowed.
   const leeway = isInUse(term, usage) ? 0 : 2;
+  const forms = spelling.length > stem.length + (leeway ? 0 : 1) ? [stem, spelling] : [stem];
 
-  const near = vocabulary.spellings.resembling(typed).filter((other) => {
-    if (other.term === term || other.word.length < SHORTEST_MISSPELT - leeway / 2) return false;
-    const otherUses = usage.occurrences(other.term);
-    const listed = Number(language.isListed(term)) + Number(language.isListed(other.term));
-    const isRare =
-      Math.min(uses, otherUses) <= Math.max(1, Math.max(uses, otherUses) / RARITY_OF_A_SLIP);
-    if (listed === 2 || (listed === 0 && !isRare) || !isInUse(other.term, usage)) return false;
-    const room = Math.min(vocabulary.stemOf(term).length, vocabulary.stemOf(other.term).length);
-    return isNearSpelling(typed, other.word, room + leeway);
-  });
-  return commonestFirst(
-    near.map((other) => other.term),
-    usage,
-  );
+  const changes = lettersThatMayChange(stem.length + leeway);
+  const near: Term[] = [];
+  for (const form of forms) {
+    for (const other of vocabulary.spellings.resembling(form, changes)) {
+      if (other.term === term || !isInUse(other.term, usage)) continue;
+      const room = Math.min(stem.length, vocabulary.stemOf(other.term).length) + leeway;
+      if (mayBeOneWord(term, other.term, usage) && isNearSpelling(form, other.word, room)) {
+        near.push(other.term);
+      }
+    }
+  }
+  return commonestFirst(near, usage);
 }
 
-export interface Guesses {
+interface Guesses {
   terms: Term[];
-  /** For a word that is not one as it stands, the word most likely meant. */
+  /** For a word that no synonym group lists, the listed word most likely meant. */
   meant?: Term;
 }
 
 export function guessesFor(word: string, term: Term, usage: WordUsage): Guesses {
-  const terms = completionsOf(word, term, usage).concat(nearSpellingsOf(word, term, usage));
+  if (/\d/.test(word)) return { terms: [] };
+  const terms = completionsOf(word, term, usage).concat(
+    nearSpellingsOf(word, term, usage),
+    clippingsOf(term, usage),
+  );
   if (usage.language.isListed(term)) return { terms };
-  const uses = usage.occurrences(term);
+  const uses = usage.casesWith(term);
   const meant = terms.find(
-    (other) => usage.language.isListed(other) && usage.occurrences(other) >= uses,
+    (other) => usage.language.isListed(other) && usage.casesWith(other) >= uses,
   );
   return { terms, meant };
 }

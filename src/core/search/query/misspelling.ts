@@ -28,19 +28,32 @@ function swapsNeighbours(a: string, b: string): boolean {
   return a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2);
 }
 
+/**
+ * The stem length from which each kind of slip is allowed. Among short words nearly every change
+ * makes another word: cough and couch, licking and lacking.
+ */
+const ROOM_FOR = { swapOrDouble: 4, loseOrGain: 5, vowel: 6, anyLetter: 7, twoVowels: 8 };
+
 function isSlip(a: string, b: string, room: number): boolean {
+  // Two slips are rarely at both ends, and this spares most candidates the edit distance.
+  if (room < ROOM_FOR.swapOrDouble || (a[1] !== b[1] && a[a.length - 1] !== b[b.length - 1]))
+    return false;
   const edits = distance(a, b);
   if (edits > 2) return false;
-  if (edits === 2) return swapsNeighbours(a, b) || (room >= 8 && consonants(a) === consonants(b));
-  if (room >= 7 || undoubled(a) === undoubled(b)) return true;
-  return room >= 5 && (a.length !== b.length || (room >= 6 && consonants(a) === consonants(b)));
+  if (edits === 2) {
+    return swapsNeighbours(a, b) || (room >= ROOM_FOR.twoVowels && consonants(a) === consonants(b));
+  }
+  if (room >= ROOM_FOR.anyLetter) return true;
+  if (a.length === b.length) return room >= ROOM_FOR.vowel && consonants(a) === consonants(b);
+  return room >= ROOM_FOR.loseOrGain || undoubled(a) === undoubled(b);
 }
 
-/**
- * Whether one word can be taken for a mistyping of the other. `room` is the length of the stem:
- * among short words nearly every change makes another word, so they may only swap or double a
- * letter, while long ones may also lose, gain or change one, or get two vowels wrong.
- */
+/** How many letters a slip can take from, or bring into, the set of letters in a word. */
+export function lettersThatMayChange(room: number): number {
+  return room >= ROOM_FOR.vowel ? 2 : room >= ROOM_FOR.loseOrGain ? 1 : 0;
+}
+
+/** Whether one word can be taken for a mistyping of the other, given the length of their stem. */
 export function isNearSpelling(a: string, b: string, room: number): boolean {
   return isSlip(a, b, room) && !/\d/.test(a + b) && !crossMeaning(a, b);
 }

@@ -1,13 +1,12 @@
-import { STANCE, type Term } from "../analysis/token";
+import { STANCE } from "../analysis/token";
+import type { Phrase } from "../index/packedText";
 
 /** One way in which a note can match: a word, or several in a row. */
-export interface Pattern {
-  terms: readonly Term[];
+export interface Pattern extends Phrase {
   /** 1 for the typed word, less for other wording. */
   weight: number;
   /** What a mention is worth, by the stance of its first word. */
   worth: readonly number[];
-  widestGap: number;
 }
 
 /** A query word with its other wordings. It counts once in each field, by its best pattern. */
@@ -26,11 +25,11 @@ export const WEIGHT = { typed: 1, related: 0.5, guessed: 0.4 } as const;
 /** A mention that says the opposite of the query. Low, yet above the cut in an equal case. */
 const OPPOSED = 0.15;
 
-// Columns follow STANCE: stated, positive, lacking, denied, supposed, removed.
-export const ANY_STANCE = [1, 1, 1, 1, 1, 0];
-const WANTS_PRESENT = [1, 1, 1, OPPOSED, OPPOSED, 0];
-const WANTS_POSITIVE = [WEIGHT.related, 1, OPPOSED, OPPOSED, OPPOSED, 0];
-const WANTS_ABSENT = [OPPOSED, OPPOSED, 1, 1, OPPOSED, 0];
+// Columns follow STANCE: stated, positive, lacking, denied, supposed.
+export const ANY_STANCE = [1, 1, 1, 1, 1];
+const WANTS_PRESENT = [1, 1, 1, OPPOSED, OPPOSED];
+const WANTS_POSITIVE = [WEIGHT.related, 1, OPPOSED, OPPOSED, OPPOSED];
+const WANTS_ABSENT = [OPPOSED, OPPOSED, 1, 1, OPPOSED];
 
 /** What each kind of mention is worth to a query word of the given stance. */
 export function worthTo(stance: number): readonly number[] {

@@ -1,4 +1,4 @@
-import { GAP, isStopWord, termOf } from "../analysis/token";
+import { GAP, isStopWord, termOf, type Term } from "../analysis/token";
 import type { CaseIndex } from "../index/caseIndex";
 import { expand, patternFor } from "./expand";
 import { ANY_STANCE, WEIGHT, type Clause, type Pattern, type Plan } from "./pattern";
@@ -23,13 +23,15 @@ const isSame = (a: Pattern, b: Pattern): boolean =>
 
 /** Counts a repeated word once, and drops the patterns that repeat or that no case can match. */
 function tidied(clauses: Clause[], index: CaseIndex): Clause[] {
+  const isUnused = (term: Term): boolean =>
+    index.casesWith(term) === 0 && !index.language.vocabulary.isStopTerm(term);
   const byTypedWord = new Map<string, Clause>();
   for (const clause of clauses) {
     const key = `${clause[0]!.terms.join()} ${clause[0]!.worth[0]}`;
     const kept = byTypedWord.get(key) ?? [];
     byTypedWord.set(key, kept);
     for (const pattern of clause) {
-      if (pattern.terms.some((term) => index.occurrences(term) === 0)) continue;
+      if (pattern.terms.some(isUnused)) continue;
       const twin = kept.findIndex((other) => isSame(other, pattern));
       if (twin < 0) kept.push(pattern);
       else if (kept[twin]!.weight < pattern.weight) kept[twin] = pattern;

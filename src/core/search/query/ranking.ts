@@ -1,79 +1,93 @@
 import type { Case } from "../../case/case";
-import type { CaseIndex } from "../index/caseIndex";
-import { CASES_PER_SEGMENT } from "../index/segment";
 import type { SearchHit } from "../types";
 
 const LOWEST_SHARE_SHOWN = 0.05;
+const FIRST_PAGE = 20;
 
-export interface Ranking {
+interface Ranking {
   total: number;
   top(count: number): SearchHit[];
 }
 
-/** Hits wait in a binary heap, so a first page costs one pass and no sort. */
-export function rank(
-  exactScores: Float64Array,
-  index: CaseIndex,
-  allows?: (record: Case) => boolean,
-): Ranking {
-  // Single precision, so that equal sums added in another order still tie.
-  const scores = new Float32Array(exactScores.length);
-  const records = new Array<Case>(scores.length);
-  const heap = new Int32Array(scores.length);
-  let candidates = 0;
-  let best = 0;
-  for (let segment = 0; segment < index.segments.length; segment++) {
-    const held = index.segments[segment]!.records;
-    const count = held.length;
-    for (let place = 0, number = segment * CASES_PER_SEGMENT; place < count; place++, number++) {
-      const score = exactScores[number]!;
-      if (score === 0 || (allows && !allows(held[place]!))) continue;
-      scores[number] = score;
-      records[number] = held[place]!;
-      heap[candidates++] = number;
-      if (score > best) best = score;
-    }
+type Cases = readonly (Case | undefined)[];
+
+/** The numbers of the best `count` cases in order. Most cases are dismissed by one comparison. */
+function select(scores: Float64Array, cases: Cases, count: number, lowest: number): number[] {
+  function compare(a: number, b: number): number {
+    const lead = scores[b]! - scores[a]!;
+    if (lead !== 0) return lead;
+    const first = cases[a]!;
+    const second = cases[b]!;
+    if (first.updatedAt !== second.updatedAt) return first.updatedAt > second.updatedAt ? -1 : 1;
+    return first.id < second.id ? -1 : 1;
   }
 
+  // A binary heap with the worst of those kept at its root.
+  const kept = new Int32Array(count);
   let size = 0;
-  const cut = Math.fround(best * LOWEST_SHARE_SHOWN);
-  for (let i = 0; i < candidates; i++) if (scores[heap[i]!]! >= cut) heap[size++] = heap[i]!;
-
-  function precedes(a: number, b: number): boolean {
-    const lead = scores[a]! - scores[b]!;
-    if (lead !== 0) return lead > 0;
-    const first = records[a]!;
-    const second = records[b]!;
-    return first.updatedAt === second.updatedAt
-      ? first.id < second.id
-      : first.updatedAt > second.updatedAt;
-  }
-
-  function sink(from: number): void {
-    const number = heap[from]!;
+  function sink(number: number, from: number): void {
     let at = from;
     for (let child = 2 * at + 1; child < size; child = 2 * at + 1) {
-      if (child + 1 < size && precedes(heap[child + 1]!, heap[child]!)) child++;
-      if (!precedes(heap[child]!, number)) break;
-      heap[at] = heap[child]!;
+      if (child + 1 < size && compare(kept[child + 1]!, kept[child]!) > 0) child++;
+      if (compare(kept[child]!, number) < 0) break;
+      kept[at] = kept[child]!;
       at = child;
     }
-    heap[at] = number;
+    kept[at] = number;
   }
 
-  for (let at = (size >> 1) - 1; at >= 0; at--) sink(at);
+  let number = 0;
+  const end = scores.length;
+  for (; number < end && size < count; number++) {
+    if (scores[number]! >= lowest) kept[size++] = number;
+  }
+  for (let at = (size >> 1) - 1; at >= 0; at--) sink(kept[at]!, at);
+  for (let floor = scores[kept[0]!]!; number < end; number++) {
+    if (scores[number]! < floor || compare(number, kept[0]!) > 0) continue;
+    sink(number, 0);
+    floor = scores[kept[0]!]!;
+  }
 
-  const hits: SearchHit[] = [];
+  const ordered = new Array<number>(size);
+  while (size > 0) {
+    ordered[--size] = kept[0]!;
+    sink(kept[size]!, 0);
+  }
+  return ordered;
+}
+
+export function rank(
+  scores: Float64Array,
+  cases: Cases,
+  allows?: (record: Case) => boolean,
+): Ranking {
+  const end = scores.length;
+  if (allows) {
+    for (let number = 0; number < end; number++) {
+      if (scores[number] !== 0 && !allows(cases[number]!)) scores[number] = 0;
+    }
+  }
+
+  let ordered = select(scores, cases, FIRST_PAGE, Number.MIN_VALUE);
+  if (ordered.length === 0) return { total: 0, top: () => [] };
+  const best = scores[ordered[0]!]!;
+  const cut = best * LOWEST_SHARE_SHOWN;
+  const total = countFrom(cut, scores);
+
   return {
-    total: size,
+    total,
     top(count) {
-      while (hits.length < count && size > 0) {
-        const number = heap[0]!;
-        hits.push({ record: records[number]!, score: 100 * (scores[number]! / Math.fround(best)) });
-        heap[0] = heap[--size]!;
-        sink(0);
-      }
-      return hits.slice(0, count);
+      const wanted = Math.min(count, total);
+      if (wanted > ordered.length) ordered = select(scores, cases, wanted, cut);
+      return ordered
+        .slice(0, wanted)
+        .map((number) => ({ record: cases[number]!, score: 100 * (scores[number]! / best) }));
     },
   };
+}
+
+function countFrom(lowest: number, scores: Float64Array): number {
+  let count = 0;
+  for (let i = 0, end = scores.length; i < end; i++) if (scores[i]! >= lowest) count++;
+  return count;
 }

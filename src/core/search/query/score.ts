@@ -1,35 +1,103 @@
+import { STANCE, STANCE_BITS } from "../analysis/token";
 import type { CaseIndex } from "../index/caseIndex";
-import { CASES_PER_SEGMENT } from "../index/segment";
-import { ClauseScorer } from "./clauseScorer";
-import type { Plan } from "./pattern";
+import type { FieldStatistics } from "../index/fieldStatistics";
+import { CASE_SHIFT, COUNT_BITS, FIELD_BITS, SLOT_SHIFT, STANCE_SHIFT } from "../index/posting";
+import type { PostingList } from "../index/posting";
+import type { Clause, Plan } from "./pattern";
 
 const PHRASE_BONUS = 1.5;
+/** Scores are whole numbers of this many parts, so that equal cases tie in any order of adding. */
+const PARTS = 2 ** 24;
+
+interface Tally {
+  /** By case number. */
+  scores: Float64Array;
+  /** By slot: what the present clause has earned there. */
+  earned: Int32Array;
+  hasOnePattern: boolean;
+}
+
+/** Most of a query's time is spent in this loop. */
+function addPostings(
+  { scores, earned, hasOnePattern }: Tally,
+  { postings }: PostingList,
+  factorByStance: readonly number[],
+  fields: FieldStatistics,
+): void {
+  // Hermes reads a local several times faster than a property or an import.
+  const { shapes } = fields;
+  const singleMention = fields.singleMentionScores();
+  const slotShift = SLOT_SHIFT;
+  const fieldBits = FIELD_BITS;
+  const stanceAndCount = (1 << SLOT_SHIFT) - 1;
+  const statedFactor = factorByStance[STANCE.stated]!;
+  // Backwards, so that a field's stated mention comes after any that compete with it.
+  for (let i = postings.length - 1, contested = -1; i >= 0; i--) {
+    const posting = postings[i]!;
+    const slot = posting >>> slotShift;
+    const single = singleMention[shapes[slot]!];
+    let score: number;
+    if (posting & stanceAndCount || !single) {
+      const repeats = posting & COUNT_BITS;
+      const inField = (!repeats && single) || fields.score(shapes[slot]!, repeats + 1);
+      score = (factorByStance[(posting >>> STANCE_SHIFT) & STANCE_BITS]! * inField) | 0;
+      contested = slot;
+    } else {
+      score = (statedFactor * single) | 0;
+      if (hasOnePattern && slot !== contested) {
+        scores[slot >> fieldBits]! += score;
+        continue;
+      }
+    }
+    const rise = score - earned[slot]!;
+    if (rise > 0) {
+      earned[slot] = score;
+      scores[slot >> fieldBits]! += rise;
+    }
+  }
+}
+
+/**
+ * One IDF for a word and all its other wordings: that of the commonest. A sign that every note
+ * denies is still rare, so denials count only for a query that asks for them.
+ */
+function idfOf(clause: Clause, lists: PostingList[], caseCount: number): number {
+  const holders = lists.reduce((most, { cases, affirming }, i) => {
+    return Math.max(most, clause[i]!.worth[STANCE.denied] === 1 ? cases : affirming);
+  }, 0);
+  return Math.log(1 + (caseCount - holders + 0.5) / (holders + 0.5));
+}
+
+function forEachCase({ postings }: PostingList, visit: (number: number) => void): void {
+  for (let i = 0, last = -1; i < postings.length; i++) {
+    const number = postings[i]! >>> CASE_SHIFT;
+    if (number !== last) visit(number);
+    last = number;
+  }
+}
 
 /** Each case's score by its number: 0 where it does not match. */
 export function scoreCases(plan: Plan, index: CaseIndex): Float64Array {
-  const scorer = new ClauseScorer(index);
-  let scores = new Float64Array(index.segments.length * CASES_PER_SEGMENT);
+  let scores = new Float64Array(index.cases().length);
 
   for (const clause of plan.clauses) {
-    const { matched, sums } = scorer.score(clause);
-    const count = matched.length;
-    const idf = Math.log(1 + (index.size - count + 0.5) / (count + 0.5));
-    for (let i = 0; i < count; i++) {
-      const number = matched[i]!;
-      scores[number]! += idf * sums[number]!;
-    }
+    const lists = clause.map((pattern) => index.find(pattern));
+    const idf = idfOf(clause, lists, index.size);
+    const tally = { scores, earned: index.fields.zeroBySlot(), hasOnePattern: clause.length === 1 };
+    clause.forEach(({ weight, worth }, i) => {
+      const factors = worth.map((value) => PARTS * idf * weight * value);
+      addPostings(tally, lists[i]!, factors, index.fields);
+    });
   }
 
   if (plan.asTyped && plan.clauses.length > 0) {
-    const { matched } = scorer.score([plan.asTyped]);
-    for (let i = 0; i < matched.length; i++) scores[matched[i]!]! *= PHRASE_BONUS;
+    forEachCase(index.find(plan.asTyped), (number) => (scores[number]! *= PHRASE_BONUS));
   }
 
   // Every case left holds the quoted phrases, so their bonus would change no rank or shown score.
   for (const phrase of plan.required) {
-    const { matched } = scorer.score([phrase]);
     const kept = new Float64Array(scores.length);
-    for (let i = 0; i < matched.length; i++) kept[matched[i]!] = scores[matched[i]!]!;
+    forEachCase(index.find(phrase), (number) => (kept[number] = scores[number]!));
     scores = kept;
   }
   return scores;

@@ -1,0 +1,45 @@
+import { STANCE } from "../analysis/token";
+import { stanceOfPhrase, stringOf, type PackedText, type Phrase } from "./packedText";
+import { FIELD_BITS, firstMention, SLOT_SHIFT, stanceIn, withAnotherMention } from "./posting";
+import type { Posting, PostingList } from "./posting";
+
+/** Postings for a phrase, found by searching the text of the fields that `candidates` name. */
+export function findPhrase(
+  phrase: Phrase,
+  candidates: ArrayLike<Posting>,
+  texts: readonly (PackedText | undefined)[],
+  starts: Int32Array,
+): PostingList {
+  const needle = stringOf(phrase.terms);
+  const postings: Posting[] = [];
+  let cases = 0;
+  let affirming = 0;
+  let lastCounted = -1;
+  let lastAffirming = -1;
+  let lastSearched = -1;
+  let at = -1;
+  for (let i = 0, count = candidates.length; i < count; i++) {
+    const slot = candidates[i]! >>> SLOT_SHIFT;
+    const number = slot >>> FIELD_BITS;
+    const text = texts[number]!;
+    if (number !== lastSearched) at = text.terms.indexOf(needle, starts[slot]);
+    lastSearched = number;
+    if (at < 0) continue;
+
+    const firstOfSlot = postings.length;
+    for (; at >= 0 && at < starts[slot + 1]!; at = text.terms.indexOf(needle, at + 1)) {
+      const stance = at >= starts[slot]! ? stanceOfPhrase(text, at, phrase) : undefined;
+      if (stance === undefined) continue;
+      let place = firstOfSlot;
+      while (place < postings.length && stanceIn(postings[place]!) !== stance) place++;
+      postings[place] =
+        place < postings.length ? withAnotherMention(postings[place]!) : firstMention(slot, stance);
+      if (number !== lastCounted) cases++;
+      lastCounted = number;
+      if (stance >= STANCE.denied || number === lastAffirming) continue;
+      affirming++;
+      lastAffirming = number;
+    }
+  }
+  return { postings, cases, affirming };
+}
