@@ -28,6 +28,8 @@ import {
   describeSheetRefusal,
 } from "@/i18n/sheetProblem";
 
+import { createMapStore } from "./standIns/mapStore";
+
 interface Skipped {
   position: number;
   reason: string;
@@ -36,13 +38,7 @@ interface Skipped {
 const MAX_HITS = 500;
 
 const { t } = createI18n();
-const memory = new Map<string, string>();
-const notebook = openNotebook({
-  getString: (key) => memory.get(key),
-  set: (key, text) => memory.set(key, text),
-  delete: (key) => memory.delete(key),
-  getAllKeys: () => [...memory.keys()],
-});
+const notebook = openNotebook(createMapStore());
 
 const isSpreadsheet = (path = ""): boolean => /\.(?:[ct]sv|xls[xm]?|ods|numbers)$/i.test(path);
 

@@ -6,6 +6,8 @@ import type { RefusalCode } from "@/core/import/fileText";
 import { describeCaseProblem } from "./caseProblem";
 
 export function describeEntryProblem(t: TFunction, problem: EntryProblem): string {
+  if (problem.code === "malformed" && problem.field === "dateSeen")
+    return t("backup.problem.badDay");
   return "field" in problem ? describeCaseProblem(t, problem) : t(`backup.problem.${problem.code}`);
 }
 

@@ -26,6 +26,8 @@ export function NotebookProvider({ children }: { children: ReactNode }): ReactNo
   const [opened] = useState(() => openUnlessNewer(store));
   const [pickedBackup] = useState(createPickedBackupStore);
 
+  useEffect(() => opened?.follow(), [opened]);
+
   useEffect(() => {
     if (!opened) return;
     const frame = requestAnimationFrame(() => {

@@ -34,7 +34,7 @@ export function ImportFlow<Problem>(props: ImportFlowProps<Problem>): ReactNode 
   const { step, progress, start, undo } = useImportRun();
 
   const screen = (body: ReactNode, actions?: ReactNode): ReactNode => (
-    <Screen header={<Header closes title={title} />} actions={actions}>
+    <Screen header={<Header closes title={title} />} actions={actions} step={step.name}>
       {body}
     </Screen>
   );

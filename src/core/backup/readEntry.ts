@@ -1,4 +1,5 @@
 import type { Day } from "../case/day";
+import { readDecimal } from "../case/decimal";
 import { derivedCaseId, newRowId } from "../case/ids";
 import { LIMITS, shorten } from "../case/limits";
 import { checkContent, type CaseProblem } from "../case/rules";
@@ -35,12 +36,16 @@ function withRowIds(rows: unknown[]): unknown[] {
   });
 }
 
-/** Other programs write null or "" for a missing value, and a time after a day. */
+/** Other programs write null or "" for a missing value, a time after a day, a number as text. */
 function tidied(entry: Record<string, unknown>): Record<string, unknown> {
   const fields = withoutNulls(entry);
-  const { dateSeen, diagnostics } = fields;
+  const { dateSeen, diagnostics, weightKg } = fields;
   if (Array.isArray(diagnostics)) fields.diagnostics = withRowIds(diagnostics);
   if (typeof dateSeen === "string") fields.dateSeen = dateSeen.replace(/[T ]\d\d:.*/, "") || null;
+  if (typeof weightKg === "string") {
+    const weight = readDecimal(weightKg);
+    fields.weightKg = weight.kind === "number" ? weight.value : weightKg || null;
+  }
   return fields;
 }
 

@@ -32,7 +32,8 @@ export function isReservedId(id: string): boolean {
 
 function readIds(store: KeyValueStore): string[] {
   const listed = parseJson(store.getString(KEYS.caseIds) ?? "[]");
-  const usable = Array.isArray(listed) && listed.length > 0;
+  const usable =
+    Array.isArray(listed) && listed.length > 0 && listed.every((id) => typeof id === "string");
   return usable ? listed : idsUnder(PREFIXES.case, store.getAllKeys());
 }
 

@@ -42,11 +42,12 @@ const formSchema = z.object({
   pendingChips: z.catch(z.partialRecord(z.enum(CHIP_FIELDS), text), () => ({})),
 });
 
-export function openDraft(records: Records, now: () => Date): Slot<Draft | null> {
-  const draftSchema = z.object({
-    caseId: z.catch(z.nullable(z.string()), null),
-    values: formSchema,
-    savedAt: z.catch(z.iso.datetime(), () => now().toISOString()),
-  });
+const draftSchema = z.object({
+  caseId: z.catch(z.nullable(z.string()), null),
+  values: formSchema,
+  savedAt: z.catch(z.iso.datetime(), () => new Date().toISOString()),
+});
+
+export function openDraft(records: Records): Slot<Draft | null> {
   return openSlot<Draft | null>(records, KEYS.draft, draftSchema, null);
 }

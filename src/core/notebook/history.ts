@@ -53,35 +53,40 @@ export function openHistory(records: Records, cases: CaseList, now: () => Date):
   const isLive = (version: PastVersion): boolean => daysLeft(version, now()) > 0;
 
   // A restore, an undo or a save that failed halfway leaves a copy of the present version behind.
-  const otherThan = (id: string, record: Case | undefined): PastVersion[] =>
-    read(id).filter((version) => isLive(version) && !sameVersion(version.record, record));
+  const otherThan = (record: Case | undefined, stored: PastVersion[]): PastVersion[] =>
+    stored.filter((version) => isLive(version) && !sameVersion(version.record, record));
+
+  function take(id: string, stored: PastVersion[]): void {
+    const present = cases.get(id);
+    const [last] = otherThan(present, stored);
+    if (last) withHistory.add(id);
+    else withHistory.delete(id);
+    if (deletedById.delete(id) || (last && !present)) deleted = undefined;
+    if (last && !present) deletedById.set(id, last);
+  }
 
   function note(id: string, kept: boolean): void {
-    if (kept) withHistory.add(id);
-    const [last] = withHistory.has(id) && !cases.get(id) ? read(id).filter(isLive) : [];
-    if (last || deletedById.has(id)) deleted = undefined;
-    if (last) deletedById.set(id, last);
-    else deletedById.delete(id);
+    if (kept && cases.get(id)) withHistory.add(id);
+    else if (kept || withHistory.has(id)) take(id, read(id));
   }
 
   function drop(id: string): void {
     records.remove(PREFIXES.history + id);
-    withHistory.delete(id);
-    note(id, false);
+    take(id, []);
   }
 
   function expire(id: string): void {
     const stored = read(id);
     const live = stored.filter(isLive);
-    note(id, live.length > 0);
+    take(id, live);
     if (live.length === stored.length) return;
     ifPossible(() => (live.length > 0 ? records.write(PREFIXES.history + id, live) : drop(id)));
   }
 
   return {
-    versionsOf: (id) => otherThan(id, cases.get(id)),
+    versionsOf: (id) => otherThan(cases.get(id), read(id)),
     including(record) {
-      const earlier = otherThan(record.id, record).slice(0, HISTORY_LIMITS.versions - 1);
+      const earlier = otherThan(record, read(record.id)).slice(0, HISTORY_LIMITS.versions - 1);
       return [{ keptAt: instantAfter(earlier[0]?.keptAt, now()), record }, ...earlier];
     },
     note,

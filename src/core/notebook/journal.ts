@@ -32,11 +32,15 @@ export function openJournal(store: KeyValueStore): Journal {
   let overtaken = new Set<string>();
   let open = store.getString(KEYS.batch) !== undefined;
   let pages = 0;
-  for (let page; (page = store.getString(pageKey(pages))) !== undefined; pages += 1) {
-    if (open) for (const [key, text] of pageSchema.parse(parseJson(page))) before.set(key, text);
-  }
 
   const stored = (key: string): string | null => store.getString(key) ?? null;
+
+  for (let page; (page = stored(pageKey(pages))) !== null; pages += 1) {
+    for (const [key, text] of open ? pageSchema.parse(parseJson(page)) : []) {
+      // A key's later entries are saves from outside, which count only if storage took them.
+      if (!before.has(key) || stored(key) === text) before.set(key, text);
+    }
+  }
 
   function put([key, text]: Entry): void {
     if (text === null) store.delete(key);

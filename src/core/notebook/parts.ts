@@ -72,7 +72,7 @@ export function openParts(store: KeyValueStore, host: Host): Parts {
     study: openStudyLog(records),
     reminder: openReminder(journal),
     settings: openSettings(records),
-    draft: openDraft(records, host.now),
+    draft: openDraft(records),
     synonymGroups: openSynonymGroups(records),
     loaded: false,
     load: () => load(),

@@ -21,7 +21,8 @@ const settingsSchema = z.object({
 
 export function isFromNewerVersion(store: KeyValueStore): boolean {
   const settings = parseJson(store.getString(KEYS.settings) ?? "{}");
-  return isObject(settings) && Number(settings.schemaVersion) > STORE_VERSION;
+  const version = isObject(settings) && settings.schemaVersion;
+  return typeof version === "number" && version > STORE_VERSION;
 }
 
 export function openSettings(records: Records): Slot<Settings> {

@@ -96,7 +96,8 @@ export const backup = {
   },
   problem: {
     notACase: "This entry isn't a case",
-    badTimestamp: "Its created or updated time can't be read",
+    badDay: "Date seen must be a real day, written like 2026-01-31",
+    badTimestamp: "Created and updated times must be written like 2026-01-31T09:30:00Z",
     repeated: "The same case is in this file twice, and is imported once",
   },
   reminder: {
