@@ -1,6 +1,6 @@
 import { familyOf } from "../search/analysis/family";
 import type { Passage } from "../search/analysis/reader";
-import { TERM_SHIFT, termOf, type Term } from "../search/analysis/token";
+import { termOf, type Term } from "../search/analysis/token";
 import type { Name } from "../search/findings/names";
 import type { Language } from "../search/language";
 import { nearSpellingsOf } from "../search/query/guesses";
@@ -23,7 +23,7 @@ function sensesOfWord({ tokens, words }: Passage, at: number, language: Language
   return [term, ...corrections].flatMap((form): Sense[] => [
     form,
     ...familyOf(form, language.vocabulary),
-    ...language.mentionsIn(Int32Array.of(form << TERM_SHIFT)).map(({ concept }) => concept),
+    ...language.conceptsOf(form),
   ]);
 }
 

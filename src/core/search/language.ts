@@ -1,8 +1,8 @@
 import { BUILT_IN_SYNONYMS, type SynonymTopic } from "../synonyms/builtIn";
 import type { SynonymGroup } from "../synonyms/group";
-import { Thesaurus, type Mention } from "../synonyms/thesaurus";
+import { Thesaurus, type Concept, type Mention } from "../synonyms/thesaurus";
 import { Reader } from "./analysis/reader";
-import type { Term } from "./analysis/token";
+import { TERM_SHIFT, type Term } from "./analysis/token";
 import { Vocabulary } from "./analysis/vocabulary";
 import { qualifierStems, routineStems } from "./findings/routineWords";
 
@@ -51,6 +51,11 @@ export class Language {
   /** Whether the word only qualifies another, as "left" and "acute" do. */
   isQualifier(term: Term): boolean {
     return (this.qualifiers ??= qualifierStems()).has(this.vocabulary.stemOf(term));
+  }
+
+  /** The groups that list the word by itself. */
+  conceptsOf(term: Term): Concept[] {
+    return this.mentionsIn(Int32Array.of(term << TERM_SHIFT)).map(({ concept }) => concept);
   }
 
   mentionsIn(tokens: Int32Array): Mention[] {

@@ -5,7 +5,7 @@ import { essentialNamesIn, isAbout, namesIn, type Name } from "../search/finding
 import { Language } from "../search/language";
 import { expand, patternFor } from "../search/query/expand";
 import { WEIGHT, type Pattern } from "../search/query/pattern";
-import { runsOf, textOf } from "../search/snippets/runs";
+import { runsOf, wordingOf } from "../search/snippets/runs";
 import type { TextRun } from "../search/types";
 import type { SynonymGroup } from "../synonyms/group";
 
@@ -25,7 +25,7 @@ function tellingWords(diagnosis: Passage, names: Name[], language: Language): st
   const { tokens, words } = diagnosis;
   const initials = words.filter((_, at) => !isStopWord(tokens[at]!)).map(({ word }) => word[0]);
   const telling = names.flatMap((name) => {
-    if (name.end - name.start === 1) return [textOf(diagnosis, name)];
+    if (name.end - name.start === 1) return [wordingOf(diagnosis, name)];
     return words
       .slice(name.start, name.end)
       .map(({ word }) => language.reader.passageOf(word))

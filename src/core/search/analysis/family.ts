@@ -20,21 +20,24 @@ const ALTERNATING_ENDINGS: readonly (readonly string[])[] = [
   ["ma", "matic", "matous"], // trauma, oedema
 ];
 
+const EXCHANGES = ALTERNATING_ENDINGS.flatMap((endings) =>
+  endings.map((own) => ({ own, others: endings.filter((other) => other !== own) })),
+);
+
 const SHORTEST_ROOT = 4;
 
 /** The other known words of a word's family: lethargic for lethargy, lame for lameness. */
 export function familyOf(term: Term, vocabulary: Vocabulary): Term[] {
   const stem = vocabulary.stemOf(term);
-  const family = new Set<Term>();
-  for (const endings of ALTERNATING_ENDINGS) {
-    for (const own of endings) {
-      if (stem.length - own.length < SHORTEST_ROOT || !stem.endsWith(own)) continue;
-      const root = stem.slice(0, stem.length - own.length);
-      for (const other of endings) {
-        const relative = vocabulary.termOfStem(root + other);
-        if (relative !== undefined && relative !== term) family.add(relative);
-      }
+  const lastLetter = stem[stem.length - 1];
+  const family: Term[] = [];
+  for (const { own, others } of EXCHANGES) {
+    if (own !== "" && (own[own.length - 1] !== lastLetter || !stem.endsWith(own))) continue;
+    const root = stem.slice(0, stem.length - own.length);
+    for (let i = 0; i < others.length && root.length >= SHORTEST_ROOT; i++) {
+      const relative = vocabulary.termOfStem(root + others[i]);
+      if (relative !== undefined && relative !== term) family.push(relative);
     }
   }
-  return Array.from(family);
+  return family;
 }

@@ -1,13 +1,13 @@
 import { ROLE, STOP_WORD_BIT } from "./token";
 import { wordList } from "./wordList";
 
-const STOP_WORDS = `a an and any are as at be been being but by did do does for from had has have he
+const STOP_WORDS = `a about after also an and any are as at be been being but by did do does for from had has have he
   her him his i if in into is it its no non nor not of on or our she so than that the their them
   then there these they this those to was we were what when which who will with without would`;
 
 const WORDS_BY_ROLE: Record<Exclude<keyof typeof ROLE, "content">, string> = {
   // Passed over between a cue and its subject: "no obvious signs of", "FeLV test was negative".
-  filler: `a an the any all other more further new recent current currently longer really yet ever
+  filler: `aware a an the any all other more further new recent current currently longer really yet ever
     even much very too obvious obviously obv overt apparent real true significant known visible
     audible palpable sign signs symptoms evidence history hx episode episodes bout bouts be been
     being he she it they there his her their test tests snap elisa pcr antigen serology result
@@ -38,7 +38,7 @@ const WORDS_BY_ROLE: Record<Exclude<keyof typeof ROLE, "content">, string> = {
   non: "non",
   negative: "negative neg absent excluded",
   positive: "positive pos",
-  if: "if unless incase warn warned warning",
+  if: "if unless prevent incase warn warned warning",
   // Cues only with the word that follows: "monitor for", "risk of", "in case of", "ruled out".
   watch: "monitor watch observe obs risk risks chance case side ruled",
 };

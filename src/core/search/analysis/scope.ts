@@ -14,11 +14,12 @@ interface Stretch {
   /** Whether it offers alternatives, as the last item of a list does. */
   hasOr: boolean;
   hasAnd: boolean;
+  hasSlash: boolean;
 }
 
 /** Walks from `start` to the next comma, turn of thought, or more than `reach` words in a row. */
 function stretchFrom(tokens: Int32Array, start: number, reach: number): Stretch {
-  const stretch = { end: start, words: 0, hasOr: false, hasAnd: false };
+  const stretch = { end: start, words: 0, hasOr: false, hasAnd: false, hasSlash: false };
   for (let at = start, run = 0; ; at++) {
     const role = roleOf(tokens[at]!);
     const gap = gapOf(tokens[at]!);
@@ -37,7 +38,10 @@ function stretchFrom(tokens: Int32Array, start: number, reach: number): Stretch 
     }
     stretch.end = at + 1;
     if (gap > GAP.link || (role === ROLE.observed && stretch.words > 0)) break;
-    if (gap === GAP.link) run = 0;
+    if (gap === GAP.link) {
+      stretch.hasSlash = true;
+      run = 0;
+    }
   }
   return stretch;
 }
@@ -48,8 +52,8 @@ function isBareItem(tokens: Int32Array, at: number): boolean {
   return roleOf(tokens[at + 1]!) === ROLE.content && gapOf(tokens[at + 1]!) >= GAP.comma;
 }
 
-/** A denial crosses commas only in a list: "no vomiting, diarrhoea or cough". */
-function listEnd(tokens: Int32Array, start: number): number {
+/** A denial crosses commas only in a list: "no vomiting, diarrhoea or cough", "no v/d, cough/sneeze". */
+function listEnd(tokens: Int32Array, start: number, isSlashed = false): number {
   let end = start;
   let bareItems = 0;
   let bareEnd = start;
@@ -58,7 +62,8 @@ function listEnd(tokens: Int32Array, start: number): number {
     const item = stretchFrom(tokens, end, LONGEST_LIST_ITEM);
     const isWhole = gapOf(tokens[item.end - 1]!) >= GAP.comma;
     if (item.end === end || (!isWhole && roleOf(tokens[item.end]!) === ROLE.normal)) break;
-    if (item.hasOr) return item.end;
+    // "No vomiting, diarrhoea noted" stays out: it is as often a finding.
+    if (item.hasOr || (isSlashed && item.hasSlash && isWhole)) return item.end;
     if (isWhole && bareEnd === end && item.words === (item.hasAnd ? 2 : 1)) {
       bareItems += item.words;
       bareEnd = item.end;
@@ -71,7 +76,7 @@ function listEnd(tokens: Int32Array, start: number): number {
 /** One past the last token that a denial starting at `start` covers. */
 export function denialEnd(tokens: Int32Array, start: number, reach: number): number {
   const first = stretchFrom(tokens, start, reach);
-  return first.hasOr || first.words === 0 ? first.end : listEnd(tokens, first.end);
+  return first.hasOr || first.words === 0 ? first.end : listEnd(tokens, first.end, first.hasSlash);
 }
 
 const SUPPOSITION_REACH = 6;

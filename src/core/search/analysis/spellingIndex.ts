@@ -91,23 +91,21 @@ export class SpellingIndex {
 
   /**
    * Candidates for a misspelling: words with its first letter and about its length that lack at
-   * most one of its letters and add at most one, with no more than `changes` of the two together.
+   * most one of its letters and add at most one. It may do both only among `swappable` letters.
    */
-  resembling(word: string, changes: number): Spelling[] {
+  resembling(word: string, swappable: "vowels" | "all"): Spelling[] {
     const { words, letterSets } = this;
     const { heads, next } = this.byLetters;
     const own = letterSet(word);
     const initial = word.charCodeAt(0);
     const found: Spelling[] = [];
     const others = ~own & ((1 << LETTERS) - 1);
+    const fixed = swappable === "all" ? 0 : CONSONANTS;
     // Each loop takes one letter after another out of a set, and ends with none.
-    for (let toLack = changes > 0 ? own : 0, lacked = -1; lacked !== 0; toLack ^= lacked) {
+    for (let toLack = own, lacked = -1; lacked !== 0; toLack ^= lacked) {
       lacked = toLack & -toLack;
-      for (
-        let toAdd = changes > (lacked ? 1 : 0) ? others : 0, added = -1;
-        added !== 0;
-        toAdd ^= added
-      ) {
+      const inItsPlace = lacked & fixed ? 0 : others & ~fixed;
+      for (let toAdd = lacked ? inItsPlace : others, added = -1; added !== 0; toAdd ^= added) {
         added = toAdd & -toAdd;
         const letters = own - lacked + added;
         const bucket = ((letters + initial) * HASH_FACTOR) >>> HASH_SHIFT;
@@ -117,7 +115,7 @@ export class SpellingIndex {
           const longer = other.length - word.length;
           const mayBeOneEdit =
             longer === 0 || (longer === 1 && !lacked) || (longer === -1 && !added);
-          const mayBeVowels = !((lacked | added) & CONSONANTS) && Math.abs(longer) <= 2;
+          const mayBeVowels = !fixed && !((lacked | added) & CONSONANTS) && Math.abs(longer) <= 2;
           if (other[0] === word[0] && (mayBeOneEdit || mayBeVowels)) {
             found.push({ word: other, term: this.terms[number]! });
           }

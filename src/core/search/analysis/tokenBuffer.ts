@@ -4,7 +4,7 @@ export interface TokenBuffer {
   length: number;
 }
 
-const GROWTH = 1.25;
+const GROWTH = 1.125;
 
 /** The same array if it holds `size` numbers, or else a larger copy. */
 export function withRoom<Numbers extends Int32Array | Uint32Array>(

@@ -134,7 +134,7 @@ export class PostingLists {
     const { directory, freeBlocks } = this;
     const start = directory[row + START]!;
     const size = directory[row + END]! - start;
-    const capacity = size + (size >> 1) + 6;
+    const capacity = size + (size >> 1) + 4;
     let block = freeBlocks.get(capacity)?.pop();
     if (block === undefined) {
       block = this.poolEnd;

@@ -1,7 +1,7 @@
 import { WIDEST_GAP_IN_A_NAME } from "../../synonyms/thesaurus";
 import { familyOf } from "../analysis/family";
 import type { Passage } from "../analysis/reader";
-import { GAP, gapOf, isStopWord, stanceOf, TERM_SHIFT, termOf } from "../analysis/token";
+import { GAP, gapOf, isStopWord, stanceOf, termOf } from "../analysis/token";
 import type { Term, Token } from "../analysis/token";
 import type { Vocabulary } from "../analysis/vocabulary";
 import { guessesFor, type WordUsage } from "./guesses";
@@ -38,8 +38,8 @@ function otherFormsOf(word: string, token: Token, usage: WordUsage): Pattern[] {
   ];
   if (meant === undefined) return patterns;
   const related = language
-    .mentionsIn(Int32Array.of(meant << TERM_SHIFT))
-    .flatMap(({ concept }) => concept.wordings)
+    .conceptsOf(meant)
+    .flatMap((concept) => concept.wordings)
     .concat(familyOf(meant, vocabulary).map((kin) => [kin]));
   return patterns.concat(
     related.map((wording) => patternFor(token, wording, WEIGHT.guessed * WEIGHT.related)),

@@ -1,7 +1,7 @@
 import { respell } from "../analysis/spelling";
 import type { Term } from "../analysis/token";
 import type { Language } from "../language";
-import { isNearSpelling, lettersThatMayChange } from "./misspelling";
+import { isNearSpelling, ROOM_FOR } from "./misspelling";
 
 /** A language, and how many cases of some notebook use each of its words. */
 export interface WordUsage {
@@ -85,10 +85,12 @@ export function nearSpellingsOf(word: string, term: Term, usage: WordUsage): Ter
   const leeway = isInUse(term, usage) ? 0 : 2;
   const forms = spelling.length > stem.length + (leeway ? 0 : 1) ? [stem, spelling] : [stem];
 
-  const changes = lettersThatMayChange(stem.length + leeway);
+  // An unlisted word that the notes use may be technical, and there a consonant makes another word.
+  const isSure = leeway > 0 || usage.language.isListed(term) || usage.casesWith(term) === 1;
+  const swappable = isSure && stem.length + leeway >= ROOM_FOR.anyLetter ? "all" : "vowels";
   const near: Term[] = [];
   for (const form of forms) {
-    for (const other of vocabulary.spellings.resembling(form, changes)) {
+    for (const other of vocabulary.spellings.resembling(form, swappable)) {
       if (other.term === term || !isInUse(other.term, usage)) continue;
       const room = Math.min(stem.length, vocabulary.stemOf(other.term).length) + leeway;
       if (mayBeOneWord(term, other.term, usage) && isNearSpelling(form, other.word, room)) {

@@ -32,7 +32,7 @@ function swapsNeighbours(a: string, b: string): boolean {
  * The stem length from which each kind of slip is allowed. Among short words nearly every change
  * makes another word: cough and couch, licking and lacking.
  */
-const ROOM_FOR = { swapOrDouble: 4, loseOrGain: 5, vowel: 6, anyLetter: 7, twoVowels: 8 };
+export const ROOM_FOR = { swapOrDouble: 4, loseOrGain: 5, vowel: 6, anyLetter: 7, twoVowels: 8 };
 
 function isSlip(a: string, b: string, room: number): boolean {
   // Two slips are rarely at both ends, and this spares most candidates the edit distance.
@@ -46,11 +46,6 @@ function isSlip(a: string, b: string, room: number): boolean {
   if (room >= ROOM_FOR.anyLetter) return true;
   if (a.length === b.length) return room >= ROOM_FOR.vowel && consonants(a) === consonants(b);
   return room >= ROOM_FOR.loseOrGain || undoubled(a) === undoubled(b);
-}
-
-/** How many letters a slip can take from, or bring into, the set of letters in a word. */
-export function lettersThatMayChange(room: number): number {
-  return room >= ROOM_FOR.vowel ? 2 : room >= ROOM_FOR.loseOrGain ? 1 : 0;
 }
 
 /** Whether one word can be taken for a mistyping of the other, given the length of their stem. */

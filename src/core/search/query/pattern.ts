@@ -20,7 +20,8 @@ export interface Plan {
   asTyped?: Pattern;
 }
 
-export const WEIGHT = { typed: 1, related: 0.5, guessed: 0.4 } as const;
+/** A guess is the typed word, unfinished or misspelt, and so is closer to it than a synonym. */
+export const WEIGHT = { typed: 1, guessed: 0.6, related: 0.5 } as const;
 
 /** A mention that says the opposite of the query. Low, yet above the cut in an equal case. */
 const OPPOSED = 0.15;

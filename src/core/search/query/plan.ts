@@ -3,8 +3,7 @@ import type { CaseIndex } from "../index/caseIndex";
 import { expand, patternFor } from "./expand";
 import { ANY_STANCE, WEIGHT, type Clause, type Pattern, type Plan } from "./pattern";
 
-/** A quote that is not closed yet is read as plain words, so that results stay while typing. */
-const QUOTED = /["“”„«»]([^"“”„«»]*)["“”„«»]/g;
+export const QUOTE_MARKS = /["“”„«»]/g;
 
 function phraseOf(tokens: Int32Array): Pattern {
   const terms = Array.from(tokens, termOf);
@@ -43,13 +42,14 @@ function tidied(clauses: Clause[], index: CaseIndex): Clause[] {
 /** Works out all that would count as a match for a query. */
 export function planQuery(query: string, index: CaseIndex): Plan {
   const { reader } = index.language;
-  const quoted: Int32Array[] = [];
-  const unquoted = query.replace(QUOTED, (_, phrase: string) => {
-    const tokens = reader.tokensOf(phrase);
-    if (tokens.length > 0) quoted.push(tokens);
-    return " ; ";
-  });
-  const passage = reader.passageOf(unquoted);
+  const parts = query.split(QUOTE_MARKS);
+  // A quote that is not closed yet is read as plain words, so that results stay while typing.
+  const isQuoted = (at: number): boolean => at % 2 === 1 && at < parts.length - 1;
+  const quoted = parts
+    .filter((_, at) => isQuoted(at))
+    .map((phrase) => reader.tokensOf(phrase))
+    .filter((tokens) => tokens.length > 0);
+  const passage = reader.passageOf(parts.filter((_, at) => !isQuoted(at)).join("\n"));
   return {
     clauses: tidied(quoted.flatMap(exactClauses).concat(expand(passage, index)), index),
     required: quoted.map(phraseOf),

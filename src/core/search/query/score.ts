@@ -1,4 +1,4 @@
-import { STANCE, STANCE_BITS } from "../analysis/token";
+import { STANCE } from "../analysis/token";
 import type { CaseIndex } from "../index/caseIndex";
 import type { FieldStatistics } from "../index/fieldStatistics";
 import { CASE_SHIFT, COUNT_BITS, FIELD_BITS, SLOT_SHIFT, STANCE_SHIFT } from "../index/posting";
@@ -30,6 +30,8 @@ function addPostings(
   const slotShift = SLOT_SHIFT;
   const fieldBits = FIELD_BITS;
   const stanceAndCount = (1 << SLOT_SHIFT) - 1;
+  const countBits = COUNT_BITS;
+  const stanceShift = STANCE_SHIFT;
   const statedFactor = factorByStance[STANCE.stated]!;
   // Backwards, so that a field's stated mention comes after any that compete with it.
   for (let i = postings.length - 1, contested = -1; i >= 0; i--) {
@@ -37,10 +39,11 @@ function addPostings(
     const slot = posting >>> slotShift;
     const single = singleMention[shapes[slot]!];
     let score: number;
-    if (posting & stanceAndCount || !single) {
-      const repeats = posting & COUNT_BITS;
+    const kind = posting & stanceAndCount;
+    if (kind !== 0 || single === undefined) {
+      const repeats = kind & countBits;
       const inField = (!repeats && single) || fields.score(shapes[slot]!, repeats + 1);
-      score = (factorByStance[(posting >>> STANCE_SHIFT) & STANCE_BITS]! * inField) | 0;
+      score = (factorByStance[kind >> stanceShift]! * inField) | 0;
       contested = slot;
     } else {
       score = (statedFactor * single) | 0;

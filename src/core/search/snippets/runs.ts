@@ -8,8 +8,11 @@ export interface Span {
   mark?: TextRun["mark"];
 }
 
-export function textOf({ text, words }: Passage, { start, end }: Span): string {
-  return text.slice(words[start]!.start, words[end - 1]!.end);
+/** The span as its text spells it, except that the "v" of "v/d" is given as "V+". */
+export function wordingOf({ text, words }: Passage, { start, end }: Span): string {
+  const first = words[start]!;
+  if (end - start === 1 && first.word.endsWith("+")) return first.word.toUpperCase();
+  return text.slice(first.start, words[end - 1]!.end);
 }
 
 /** The whole text, cut into plain and marked runs. Spans that overlap or touch become one. */

@@ -3,7 +3,7 @@ import { WEIGHT } from "../query/pattern";
 import type { Snippet } from "../types";
 import { excerptOf, richest } from "./excerpt";
 import type { Match, MatchedField } from "./matcher";
-import { textOf } from "./runs";
+import { wordingOf } from "./runs";
 
 const MOST_SNIPPETS = 2;
 const MOST_OTHER_WORDS = 5;
@@ -37,11 +37,7 @@ export function otherWordsIn(fields: readonly MatchedField[], reader: Reader): s
       const key = match.pattern.terms.join();
       if (found.has(key) || match.value < match.pattern.weight) continue;
       if (typed.some(({ start, end }) => start < match.end && end > match.start)) continue;
-      const passage = reader.passageOf(text);
-      const { word } = passage.words[match.start]!;
-      // The "v" of "v/d" would say nothing alone.
-      const isSign = word.endsWith("+") && match.end - match.start === 1;
-      found.set(key, isSign ? word.toUpperCase() : textOf(passage, match));
+      found.set(key, wordingOf(reader.passageOf(text), match));
       if (found.size === MOST_OTHER_WORDS) return Array.from(found.values());
     }
   }

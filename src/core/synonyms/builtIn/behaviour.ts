@@ -1,6 +1,6 @@
 export const behaviour: readonly (readonly string[])[] = [
   ["anxiety", "anxious", "fearful"],
-  ["aggression", "aggressive", "fractious"],
+  ["aggression", "aggressive"],
   ["noise phobia", "noise aversion", "firework phobia"],
   ["vocalising", "vocalisation", "yowling", "crying", "yelping", "whining"],
   ["restless", "restlessness", "unsettled", "agitated"],

@@ -17,6 +17,7 @@ export const digestive: readonly (readonly string[])[] = [
   [
     "diarrhoea",
     "D+",
+    "diar",
     "loose stools",
     "loose faeces",
     "loose motions",
@@ -25,6 +26,7 @@ export const digestive: readonly (readonly string[])[] = [
     "watery stools",
     "watery faeces",
     "runny poo",
+    "runny faeces",
     "scours",
     "V & D",
     "V and D",

@@ -10,7 +10,7 @@ export const injuries: readonly (readonly string[])[] = [
   ["fracture", "broken bone", "broken leg", "fx"],
   ["luxation", "luxated", "dislocation", "dislocated"],
   ["sprain", "soft tissue injury", "pulled muscle", "muscle strain"],
-  ["rupture", "torn", "burst"],
+  ["rupture", "torn"],
   ["bruising", "contusion", "ecchymosis"],
   ["broken nail", "broken claw", "torn nail", "torn claw", "split nail", "split claw"],
   ["burn", "scald", "thermal injury"],

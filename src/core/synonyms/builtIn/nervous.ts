@@ -1,5 +1,5 @@
 export const nervous: readonly (readonly string[])[] = [
-  ["seizure", "convulsion", "convulsing", "fitting", "ictus"],
+  ["seizure", "convulsion", "convulsing", "fits", "ictus"],
   ["epilepsy", "epileptic"],
   [
     "ataxia",

@@ -3,6 +3,7 @@ export const respiratory: readonly (readonly string[])[] = [
   ["sneezing", "sneeze", "S+", "sternutation"],
   [
     "dyspnoea",
+    "dyspnoeic",
     "difficulty breathing",
     "laboured breathing",
     "respiratory distress",
@@ -13,6 +14,7 @@ export const respiratory: readonly (readonly string[])[] = [
   ],
   [
     "tachypnoea",
+    "tachypnoeic",
     "rapid breathing",
     "fast breathing",
     "breathing fast",
@@ -26,7 +28,7 @@ export const respiratory: readonly (readonly string[])[] = [
   ["stertor", "stertorous", "snoring"],
   ["haemoptysis", "coughing up blood"],
   ["phlegm", "sputum"],
-  ["kennel cough", "infectious tracheobronchitis", "CIRDC", "canine cough"],
+  ["kennel cough", "infectious tracheobronchitis", "KC", "CIRDC", "canine cough"],
   [
     "upper respiratory infection",
     "upper respiratory tract infection",

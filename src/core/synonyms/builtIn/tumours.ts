@@ -1,5 +1,5 @@
 export const tumours: readonly (readonly string[])[] = [
-  ["mass", "lump", "nodule", "bump"],
+  ["mass", "lump", "nodule", "bump", "skin growth"],
   ["tumour", "neoplasia", "neoplasm", "neoplastic", "cancer", "cancerous", "malignancy"],
   ["metastasis", "metastatic", "mets", "secondary spread"],
   ["lipoma", "fatty lump", "fatty tumour", "fatty mass"],

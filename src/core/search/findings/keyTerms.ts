@@ -1,0 +1,90 @@
+import type { Concept } from "../../synonyms/thesaurus";
+import type { Passage } from "../analysis/reader";
+import { termOf, type Term } from "../analysis/token";
+import type { CaseIndex } from "../index/caseIndex";
+import { nearSpellingsOf } from "../query/guesses";
+import { wordingOf } from "../snippets/runs";
+import { findingsIn } from "./findings";
+import type { Name } from "./names";
+
+const MOST_TERMS = 8;
+/** A term is kept while it weighs this share of the best one. Weaker ones only blur the search. */
+const LOWEST_SHARE = 0.4;
+/** In tokens. A note opens with what matters, and this far in the head start has halved. */
+const OPENING = 20;
+
+/** How much a word says about what was wrong. The signs and diseases of a body system weigh 1. */
+const WEIGHT_BY_TOPIC: Partial<Record<Concept["topic"], number>> = {
+  general: 0.55,
+  dental: 0.45,
+  infections: 0.45,
+  anatomy: 0.35,
+  tests: 0.1,
+  procedures: 0.05,
+  species: 0,
+};
+const WEIGHT_OF_UNLISTED = 0.2;
+const CLINICAL_ENDING =
+  /...(?:itis|os[ie]s|otic|omas?|pathy|emi[ac]|uri[ac]|pno?e(?:a|ic)|cardi[ac]|megaly|algia)$/;
+
+interface Candidate {
+  name: Name;
+  weight: number;
+  mentions: number;
+}
+
+function conceptsOf(name: Name, { tokens, words }: Passage, index: CaseIndex): Concept[] {
+  if (name.concepts.length > 0) return name.concepts;
+  return nearSpellingsOf(words[name.start]!.word, termOf(tokens[name.start]!), index).flatMap(
+    (term) => index.language.conceptsOf(term),
+  );
+}
+
+function weightOf(
+  word: string,
+  term: Term,
+  concept: Concept | undefined,
+  index: CaseIndex,
+): number {
+  if (concept) return WEIGHT_BY_TOPIC[concept.topic] ?? 1;
+  if (CLINICAL_ENDING.test(word)) return 1;
+  // A word that no other case uses can find nothing.
+  return index.casesWith(term) > 1 ? WEIGHT_OF_UNLISTED : WEIGHT_OF_UNLISTED / 4;
+}
+
+/** A text's most telling findings in its own words and order, besides those already `taken`. */
+export function keyTermsOf(
+  text: string,
+  taken: readonly string[],
+  index: CaseIndex,
+  lowestShare = LOWEST_SHARE,
+): string[] {
+  const { language } = index;
+  const passage = language.reader.passageOf(text);
+  const candidates = new Map<Concept | Term, Candidate>();
+  for (const name of findingsIn(passage, language)) {
+    const [concept] = conceptsOf(name, passage, index);
+    const term = termOf(passage.tokens[name.start]!);
+    const earlier = candidates.get(concept ?? term);
+    if (earlier) {
+      earlier.mentions++;
+      continue;
+    }
+    const headStart = 1 + (2 * OPENING) / (OPENING + name.start);
+    const weight = headStart * weightOf(passage.words[name.start]!.word, term, concept, index);
+    if (weight > 0) candidates.set(concept ?? term, { name, weight, mentions: 1 });
+  }
+
+  const takenTokens = language.reader.tokensOf(taken.join("\n"));
+  takenTokens.forEach((token) => candidates.delete(termOf(token)));
+  language.mentionsIn(takenTokens).forEach(({ concept }) => candidates.delete(concept));
+
+  const ranked = Array.from(candidates.values())
+    .map(({ name, weight, mentions }) => ({ name, weight: weight * mentions }))
+    .sort((a, b) => b.weight - a.weight);
+  return ranked
+    .filter(({ weight }) => weight >= lowestShare * ranked[0]!.weight)
+    .slice(0, MOST_TERMS)
+    .sort((a, b) => a.name.start - b.name.start)
+    .map(({ name }) => wordingOf(passage, name));
+}
