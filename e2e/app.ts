@@ -18,7 +18,7 @@ export const backupOf = (cases) =>
   });
 
 /** The app as a user meets it. Screens further down the stack stay in the page, but hidden. */
-export function drive(page) {
+function drive(page) {
   const byRole =
     (role) =>
     (name, within = page) =>

@@ -5,7 +5,9 @@ export function smallTargets() {
   return [...document.querySelectorAll(controls)]
     .filter((control) => {
       const { width, height } = control.getBoundingClientRect();
-      return control.checkVisibility() && Math.min(width, height) < 43.99;
+      return (
+        control.checkVisibility({ visibilityProperty: true }) && Math.min(width, height) < 43.99
+      );
     })
     .map((control) => control.ariaLabel ?? control.textContent);
 }
@@ -14,7 +16,7 @@ export function smallTargets() {
 export function escapingText() {
   return [...document.querySelectorAll("[dir=auto]")]
     .filter((text) => {
-      if (!text.checkVisibility()) return false;
+      if (!text.checkVisibility({ visibilityProperty: true })) return false;
       const { left, right } = text.getBoundingClientRect();
       for (let box = text.parentElement; box; box = box.parentElement) {
         const style = getComputedStyle(box);
@@ -31,6 +33,8 @@ export function escapingText() {
 
 /** The share of the screen's height that the two bars leave for its content. */
 export function roomForContent() {
-  const body = [...document.querySelectorAll("main")].findLast((main) => main.checkVisibility());
+  const body = [...document.querySelectorAll("main")].findLast((main) =>
+    main.checkVisibility({ visibilityProperty: true }),
+  );
   return body.clientHeight / innerHeight;
 }

@@ -12,6 +12,13 @@ textarea {
   scrollbar-width: none;
 }
 
+/* As on a phone, a covered screen keeps its size. A list of rows 0 high would draw them all. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+  content-visibility: hidden;
+}
+
 /* Focus would otherwise scroll a sheet into view while it is still sliding in. */
 [aria-modal] [style*="overflow: hidden"] {
   overflow: clip !important;
@@ -31,10 +38,6 @@ input[type="date"] {
 }
 
 @media (min-width: 860px) {
-  body {
-    background: var(--hairline);
-  }
-
   /* Dialogs are mounted beside the root, so they get the same frame. */
   #root,
   body > div:has([aria-modal]) {

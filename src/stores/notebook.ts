@@ -9,12 +9,21 @@ import { useProvided } from "./provided";
 export interface NotebookStore {
   notebook: Notebook;
   state: StoreApi<NotebookState>;
+  /** Catches up with the notebook, and keeps up until the returned function is called. */
+  follow(): () => void;
 }
 
 export function createNotebookStore(notebook: Notebook): NotebookStore {
   const state = createStore(() => notebook.getState());
-  notebook.subscribe((next) => state.setState(next, true));
-  return { notebook, state };
+  const catchUp = (): void => state.setState(notebook.getState(), true);
+  return {
+    notebook,
+    state,
+    follow() {
+      catchUp();
+      return notebook.subscribe(catchUp);
+    },
+  };
 }
 
 export const NotebookContext = createContext<NotebookStore | null>(null);

@@ -4,7 +4,7 @@ import { createStore, useStore, type StoreApi } from "zustand";
 
 import { useProvided } from "./provided";
 
-export interface Answer<Value extends string> {
+interface Answer<Value extends string> {
   value: Value;
   label: string;
   icon?: LucideIcon;

@@ -2,7 +2,7 @@ import { useColorScheme } from "react-native";
 
 import { palettes } from "./tokens";
 
-export { radii, shadows } from "./tokens";
+export { shadows } from "./tokens";
 
 export type ColorRole = keyof typeof palettes.light;
 

@@ -1,5 +1,5 @@
 import { Stack } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { useWrite } from "@/hooks/useWrite";
@@ -7,6 +7,11 @@ import { useNotebook } from "@/stores/notebook";
 import { usePalette } from "@/theme";
 
 import { NoticeScreen } from "./NoticeScreen";
+import { ScreenScope } from "./ScreenScope";
+
+const scoped = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenScope>{children}</ScreenScope>
+);
 
 /** The stack of screens, behind the first-launch notice. */
 export function Navigator(): ReactNode {
@@ -25,9 +30,9 @@ export function Navigator(): ReactNode {
   if (!accepted) return <NoticeScreen onAccept={accept} />;
   return (
     <Stack
+      screenLayout={scoped}
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
         animation: reducedMotion ? "none" : "default",
         contentStyle: { backgroundColor: background },
       }}

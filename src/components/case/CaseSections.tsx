@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { CaseField } from "@/core/case/case";
 import { isFilled, SECTION_FIELDS, SECTIONS, type Section } from "@/core/case/sections";
+import { useTopFirst } from "@/hooks/useTopFirst";
 import { summarise } from "@/i18n/caseText";
 
 import { Card, Heading, IconBadge, Text, TextButton } from "../ui";
@@ -17,9 +17,12 @@ interface CaseSectionsProps extends Pick<FieldListProps, "content" | "chipAction
 /** A card for each filled section. The basics are left to `CaseHeadline`. */
 export function CaseSections({ content, chipActions, onEdit }: CaseSectionsProps): ReactNode {
   const { t } = useTranslation();
-  return SECTIONS.map((section) => {
-    const fields: readonly CaseField[] = SECTION_FIELDS[section];
-    if (section === "basics" || !fields.some((field) => isFilled(content, field))) return null;
+  const filled = SECTIONS.filter(
+    (section) =>
+      section !== "basics" && SECTION_FIELDS[section].some((field) => isFilled(content, field)),
+  );
+  return useTopFirst(filled, 3).map((section) => {
+    const fields = SECTION_FIELDS[section];
     const name = t(`cases.section.${section}`);
     return (
       <Card key={section} className="gap-3 px-4 pb-4 pt-3">

@@ -8,6 +8,7 @@ import { caseloadOf } from "@/core/caseload/caseload";
 import type { DayRange } from "@/core/caseload/period";
 import { narrows } from "@/core/library/filter";
 import { useOpen } from "@/hooks/useOpen";
+import { useTopFirst } from "@/hooks/useTopFirst";
 import { useNotebookState } from "@/stores/notebook";
 
 import { Button, Card, EmptyState, Heading, LiveText, Text } from "../ui";
@@ -30,6 +31,7 @@ export function CaseloadCharts({ range, today, onShowAll }: CaseloadChartsProps)
     () => caseloadOf(cases, range, today),
     [cases, range, today],
   );
+  const drawn = useTopFirst(RANKINGS, 1);
   const undatedNote =
     undated > 0 &&
     t(`caseload.undated.${narrows(range) ? "leftOut" : "counted"}`, { count: undated });
@@ -58,7 +60,7 @@ export function CaseloadCharts({ range, today, onShowAll }: CaseloadChartsProps)
         <TimelineChart timeline={timeline} />
         {undatedNote && <Text variant="meta">{undatedNote}</Text>}
       </Card>
-      {RANKINGS.map((part) => (
+      {drawn.map((part) => (
         <Ranking
           key={part}
           title={t(`caseload.ranking.${part}`)}

@@ -5,6 +5,7 @@ import { View, type LayoutChangeEvent } from "react-native";
 import type { Case } from "@/core/case/case";
 import { compareCases } from "@/core/compare/compare";
 import { caseHref, useOpen } from "@/hooks/useOpen";
+import { useTopFirst } from "@/hooks/useTopFirst";
 import { summarise } from "@/i18n/caseText";
 import { useNotebookState } from "@/stores/notebook";
 import { shadows } from "@/theme";
@@ -23,6 +24,7 @@ export function Comparison(cases: Record<Side, Case>): ReactNode {
   const open = useOpen();
   const groups = useNotebookState((state) => state.synonymGroups);
   const rows = useMemo(() => compareCases(left, right, groups), [left, right, groups]);
+  const drawn = useTopFirst(rows, 3);
   const [stacked, setStacked] = useState(false);
 
   // A line's height grows with the user's text size, so a blank one measures the width in letters.
@@ -53,7 +55,7 @@ export function Comparison(cases: Record<Side, Case>): ReactNode {
       <Text variant="meta" className="text-center">
         {t(rows.length > 0 ? "compare.legend" : "compare.nothing")}
       </Text>
-      {rows.map((row) => (
+      {drawn.map((row) => (
         <ComparedField
           key={row.field}
           row={row}

@@ -1,4 +1,3 @@
-import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Search from "lucide-react-native/icons/search";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
@@ -8,7 +7,7 @@ import { View } from "react-native";
 import { useOpen } from "@/hooks/useOpen";
 import { useNotebookState } from "@/stores/notebook";
 
-import { Heading, Icon, IconButton, Text } from "../ui";
+import { Heading, IconButton, Logo, Text } from "../ui";
 
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
@@ -16,8 +15,8 @@ export function HomeHeader(): ReactNode {
   const total = useNotebookState((state) => state.total);
   return (
     <>
-      <View className="ml-2.5 h-11 w-11 items-center justify-center rounded-control bg-action">
-        <Icon icon={NotebookPen} color="action-label" size={23} />
+      <View className="ml-2.5">
+        <Logo size={44} />
       </View>
       <View className="ml-3 flex-1">
         {/* The name is a logo, and keeps its size when text is large. */}

@@ -28,6 +28,7 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
       ListEmptyComponent={<View className="px-5">{empty}</View>}
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={FOLLOW_DATA}
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       {...rest}
     />

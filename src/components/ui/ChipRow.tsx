@@ -1,9 +1,11 @@
 import { useRef, useState, type ReactNode } from "react";
 import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from "react-native";
 
+import { useTopFirst } from "@/hooks/useTopFirst";
+
 import { Chip } from "./Chip";
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
 }
@@ -24,6 +26,7 @@ export function ChipRow<Value>({ label, options, value, onChange }: ChoiceProps<
   const scroller = useRef<ScrollView>(null);
   const [openedAt] = useState(() => options.findIndex((option) => option.value === value));
   const [drawn, setDrawn] = useState(openedAt + PAGE);
+  const chips = useTopFirst(options.slice(0, drawn), openedAt + 6);
 
   const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
     scroller.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - LEAD_IN), animated: false });
@@ -45,7 +48,7 @@ export function ChipRow<Value>({ label, options, value, onChange }: ChoiceProps<
       className="-mx-5 shrink-0 grow-0"
     >
       <View role="radiogroup" aria-label={label} className="flex-row items-center gap-2 px-5">
-        {options.slice(0, drawn).map((option, index) => (
+        {chips.map((option, index) => (
           <Chip
             key={index}
             role="radio"

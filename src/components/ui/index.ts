@@ -16,6 +16,7 @@ export { Icon } from "./Icon";
 export { IconBadge } from "./IconBadge";
 export { IconButton } from "./IconButton";
 export { LiveText } from "./LiveText";
+export { Logo } from "./Logo";
 export { MenuRow } from "./MenuRow";
 export { OptionCard } from "./OptionCard";
 export { ProgressBar } from "./ProgressBar";
