@@ -1,21 +1,19 @@
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/stores/toast";
 
+const asToast = (message: string): void => showToast({ message, failed: true });
+
 /** Runs a change to the notebook, tells the user if storage refuses it, and says whether it held. */
-export function useWrite(): (change: () => void) => boolean {
+export function useWrite(tell = asToast): (change: () => void) => boolean {
   const { t } = useTranslation();
-  return useCallback(
-    (change) => {
-      try {
-        change();
-        return true;
-      } catch {
-        showToast({ message: t("common.saveFailed"), failed: true });
-        return false;
-      }
-    },
-    [t],
-  );
+  return (change) => {
+    try {
+      change();
+      return true;
+    } catch {
+      tell(t("common.saveFailed"));
+      return false;
+    }
+  };
 }

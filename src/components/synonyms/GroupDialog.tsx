@@ -8,7 +8,7 @@ import { useWrite } from "@/hooks/useWrite";
 import { useNotebook } from "@/stores/notebook";
 import { showToast } from "@/stores/toast";
 
-import { ChipsField } from "../forms";
+import { ChipsField, FieldError } from "../forms";
 import { Button, Dialog, TextButton } from "../ui";
 
 export interface GroupToEdit {
@@ -26,7 +26,9 @@ export function GroupDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const notebook = useNotebook();
-  const write = useWrite();
+  // A toast would appear under the dialog.
+  const [refusal, setRefusal] = useState<string>();
+  const write = useWrite(setRefusal);
   const [typed, setTyped] = useState({ chips: [...terms], text: "" });
   const [triedToSave, setTriedToSave] = useState(false);
   const checked = checkTerms([...typed.chips, ...splitChips(typed.text)]);
@@ -65,6 +67,7 @@ export function GroupDialog({
         onChange={(chips, text) => setTyped({ chips, text })}
         onFinish={save}
       />
+      <FieldError error={refusal} />
       <Button label={t("common.save")} onPress={save} />
       <Button variant="secondary" label={t("common.cancel")} onPress={onClose} />
       {id !== null && (
