@@ -1,0 +1,35 @@
+import { makeCase } from "../../support/cases";
+import { engineWith } from "./support";
+
+function similarQuery(fields) {
+  const record = makeCase(fields);
+  return engineWith([record]).similarQuery(record);
+}
+
+test("takes the diagnoses, the symptoms and the exam's findings, as readable words", () => {
+  const query = similarQuery({
+    diagnoses: ["Closed-cervix pyometra"],
+    symptoms: ["Lethargy", "PU/PD"],
+    examFindings:
+      "Owner reports lethargic today. Chest clear, no murmur or crackles. Vulval discharge, " +
+      "pyrexic. Recheck if vomiting.",
+  });
+  expect(query).toBe("Closed-cervix pyometra, Lethargy, PU/PD, Vulval discharge, pyrexic");
+});
+
+test("not eating is a finding, and shorthand is given whole", () => {
+  expect(similarQuery({ symptoms: ["Quiet"], examFindings: "v/d, not eating" })).toBe(
+    "Quiet; V+; D+; not eating",
+  );
+});
+
+test("a sparse case falls back to its title and complaint", () => {
+  expect(
+    similarQuery({ title: "Wobbly alpaca", complaint: "Head tilt", examFindings: "NAD" }),
+  ).toBe("Wobbly, Head tilt");
+  expect(similarQuery({ title: "Recheck" })).toBe("Recheck");
+});
+
+test("a quote mark in a chip does not become a phrase", () => {
+  expect(similarQuery({ symptoms: ['2" wound', '"Sad" face'] })).toBe("2 wound, Sad face");
+});
