@@ -1,6 +1,7 @@
 import { BUILT_IN_SYNONYMS, type SynonymTopic } from "../synonyms/builtIn";
 import type { SynonymGroup } from "../synonyms/group";
 import { Thesaurus, type Concept, type Mention } from "../synonyms/thesaurus";
+import { memoised } from "../work/memo";
 import { Reader } from "./analysis/reader";
 import { TERM_SHIFT, type Term } from "./analysis/token";
 import { Vocabulary } from "./analysis/vocabulary";
@@ -17,14 +18,6 @@ export class Language {
   private readonly unread = Object.entries(BUILT_IN_SYNONYMS).flatMap(([topic, groups]) =>
     groups.map((texts) => ({ topic: topic as SynonymTopic, texts })),
   );
-
-  /** Ready for use, at the cost of reading every built-in group now. */
-  static loaded(userGroups: readonly SynonymGroup[]): Language {
-    const language = new Language();
-    while (language.loadNextGroup());
-    language.setUserGroups(userGroups);
-    return language;
-  }
 
   /** Reads one more built-in group, or returns false when all are read. */
   loadNextGroup(): boolean {
@@ -62,3 +55,11 @@ export class Language {
     return this.builtIn.mentionsIn(tokens).concat(this.own.mentionsIn(tokens));
   }
 }
+
+/** A language that is ready for use. Reading every group takes a while, so callers share one. */
+export const languageFor = memoised<readonly SynonymGroup[], void, Language>((userGroups) => {
+  const language = new Language();
+  while (language.loadNextGroup());
+  language.setUserGroups(userGroups);
+  return language;
+});

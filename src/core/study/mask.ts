@@ -2,7 +2,7 @@ import type { Case } from "../case/case";
 import type { Passage } from "../search/analysis/reader";
 import { isStopWord, phraseAt, termOf } from "../search/analysis/token";
 import { essentialNamesIn, isAbout, namesIn, type Name } from "../search/findings/names";
-import { Language } from "../search/language";
+import { languageFor, type Language } from "../search/language";
 import { expand, patternFor } from "../search/query/expand";
 import { WEIGHT, type Pattern } from "../search/query/pattern";
 import { runsOf, wordingOf } from "../search/snippets/runs";
@@ -66,7 +66,7 @@ export function maskDiagnoses(
   record: Case,
   userGroups: readonly SynonymGroup[],
 ): (text: string) => TextRun[] {
-  const language = Language.loaded(userGroups);
+  const language = languageFor(userGroups);
   return (text) => {
     // Read first, so that the text's own misspellings are among the words that can match.
     const passage = language.reader.passageOf(text);

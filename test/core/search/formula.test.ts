@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createSearchEngine } from "@/core/search/engine";
 import { runAtOnce } from "@/core/work/job";

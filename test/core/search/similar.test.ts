@@ -17,6 +17,14 @@ test("takes the diagnoses, the symptoms and the exam's findings, as readable wor
   expect(query).toBe("Closed-cervix pyometra, Lethargy, PU/PD, Vulval discharge, pyrexic");
 });
 
+test("words that stood together stay together", () => {
+  const query = similarQuery({
+    symptoms: ["Quiet"],
+    examFindings: "T 39.8, tacky gums, tense caudal abdomen",
+  });
+  expect(query).toBe("Quiet, tacky gums, tense caudal abdomen");
+});
+
 test("not eating is a finding, and shorthand is given whole", () => {
   expect(similarQuery({ symptoms: ["Quiet"], examFindings: "v/d, not eating" })).toBe(
     "Quiet; V+; D+; not eating",

@@ -1,6 +1,6 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
-import { Language } from "@/core/search/language";
+import { languageFor } from "@/core/search/language";
 
 import { makeCase } from "../../support/cases";
 import { engineWith, notebookOf, written } from "./support";
@@ -65,7 +65,7 @@ test("says which other words matched", () => {
 });
 
 test("every word of any text has its own place in it", () => {
-  const { reader } = Language.loaded([]);
+  const { reader } = languageFor([]);
   const bits =
     "v d c s vd vdcs no not if or and ve neg non isn't İ é ﬁ 犬 🐶 3 K + - / , . : ( ' \n \u00ad \u0301 \u212a";
   const text = fc.array(fc.constantFrom(" ", " ", " ", ...bits.split(" ")), { size: "medium" });

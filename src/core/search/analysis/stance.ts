@@ -16,7 +16,8 @@ import type { Vocabulary } from "./vocabulary";
 const REACH = { no: 4, not: 2 };
 
 /** Two-word cues, as stems. */
-const SUPPOSING = /^(?:(?:monitor|watch|observ|obs) (?:for|out)|(?:risk|chanc) of|side effect)$/;
+const SUPPOSING =
+  /^(?:(?:monitor|watch|observ|obs|lookout) for|(?:watch|look) out|(?:risk|chanc) of|side effect)$/;
 
 function mark(tokens: Int32Array, start: number, end: number, stance: number): void {
   for (let at = start; at < end; at++) {

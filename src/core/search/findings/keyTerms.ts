@@ -1,15 +1,14 @@
 import type { Concept } from "../../synonyms/thesaurus";
 import type { Passage } from "../analysis/reader";
-import { termOf, type Term } from "../analysis/token";
+import { GAP, gapOf, termOf, type Term } from "../analysis/token";
 import type { CaseIndex } from "../index/caseIndex";
+import type { Language } from "../language";
 import { nearSpellingsOf } from "../query/guesses";
-import { wordingOf } from "../snippets/runs";
+import { wordingOf, type Span } from "../snippets/runs";
 import { findingsIn } from "./findings";
 import type { Name } from "./names";
 
-const MOST_TERMS = 8;
-/** A term is kept while it weighs this share of the best one. Weaker ones only blur the search. */
-const LOWEST_SHARE = 0.4;
+const MOST_TERMS = 10;
 /** In tokens. A note opens with what matters, and this far in the head start has halved. */
 const OPENING = 20;
 
@@ -49,20 +48,38 @@ function weightOf(
   if (concept) return WEIGHT_BY_TOPIC[concept.topic] ?? 1;
   if (CLINICAL_ENDING.test(word)) return 1;
   // A word that no other case uses can find nothing.
-  return index.casesWith(term) > 1 ? WEIGHT_OF_UNLISTED : WEIGHT_OF_UNLISTED / 4;
+  return index.casesWith(term) > 1 ? WEIGHT_OF_UNLISTED : WEIGHT_OF_UNLISTED / 2;
 }
 
-/** A text's most telling findings in its own words and order, besides those already `taken`. */
+/** "Tense" and "abdomen" read better as the "tense caudal abdomen" that they were. */
+function joinNeighbours(names: Name[], { tokens }: Passage, language: Language): Span[] {
+  const runsOn = (from: number, to: number): boolean =>
+    tokens.subarray(from - 1, to).every((token) => gapOf(token) === GAP.none) &&
+    tokens.subarray(from, to).every((token) => language.isQualifier(termOf(token)));
+  const spans: Span[] = [];
+  for (const { start, end } of names) {
+    const last = spans[spans.length - 1];
+    if (last && runsOn(last.end, start)) last.end = end;
+    else spans.push({ start, end });
+  }
+  return spans;
+}
+
+/**
+ * A text's findings in its own words and order, besides those already `taken` and those that weigh
+ * less than `lowestShare` of the best.
+ */
 export function keyTermsOf(
   text: string,
   taken: readonly string[],
   index: CaseIndex,
-  lowestShare = LOWEST_SHARE,
+  lowestShare: number,
 ): string[] {
   const { language } = index;
   const passage = language.reader.passageOf(text);
   const candidates = new Map<Concept | Term, Candidate>();
-  for (const name of findingsIn(passage, language)) {
+  const findings = findingsIn(passage, language);
+  for (const name of findings) {
     const [concept] = conceptsOf(name, passage, index);
     const term = termOf(passage.tokens[name.start]!);
     const earlier = candidates.get(concept ?? term);
@@ -82,9 +99,10 @@ export function keyTermsOf(
   const ranked = Array.from(candidates.values())
     .map(({ name, weight, mentions }) => ({ name, weight: weight * mentions }))
     .sort((a, b) => b.weight - a.weight);
-  return ranked
+  const chosen = ranked
     .filter(({ weight }) => weight >= lowestShare * ranked[0]!.weight)
     .slice(0, MOST_TERMS)
-    .sort((a, b) => a.name.start - b.name.start)
-    .map(({ name }) => wordingOf(passage, name));
+    .map(({ name }) => name);
+  const inOrder = findings.filter((name) => chosen.includes(name));
+  return joinNeighbours(inOrder, passage, language).map((span) => wordingOf(passage, span));
 }

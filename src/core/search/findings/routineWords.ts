@@ -28,7 +28,7 @@ const ROUTINE = `owner client patient pet mr mrs name report say think thought f
   could may might maybe must unable able up down out off away home house room here where how why
   self himself herself itself nothing anything something thing else rest other area region size
   concern worry happy alert responsive active lovely nice abnormal abnormality palpation palp
-  palpate auscultation ausc sound rate rhythm pulse temperature temp rr crt mm mms mucous membrane
+  palpate auscultation ausc rate rhythm temperature temp rr crt mm mms mucous membrane
   colour bcs body score weight wt kg mg ml cm bpm dude eddu eduf edud ddue qar ini vet nurse cost
   estimate insurance food diet feed water actually generally especially definitely initially through
   between near along within per via my me you your sure unsure know cause result sample test`;

@@ -5,14 +5,18 @@ import type { CaseIndex } from "../index/caseIndex";
 import { QUOTE_MARKS } from "../query/plan";
 import { keyTermsOf } from "./keyTerms";
 
+/** With no diagnosis or symptom to lead the search, lesser findings only blur it. */
+const SHARE_WITHOUT_CHIPS = 0.4;
+
 /** The case's diagnoses, symptoms and key exam findings, or for want of them what else it has. */
 export function similarQuery(record: Case, index: CaseIndex): string {
   const chips = [...record.diagnoses, ...record.symptoms];
-  const terms = [...chips, ...keyTermsOf(record.examFindings, chips, index)];
+  const share = chips.length > 0 ? 0 : SHARE_WITHOUT_CHIPS;
+  const terms = [...chips, ...keyTermsOf(record.examFindings, chips, index, share)];
   if (chips.length === 0) {
     terms.unshift(...keyTermsOf(`${record.title}\n${record.complaint}`, terms, index, 0));
   }
-  if (terms.length === 0) terms.push(...keyTermsOf(record.history, [], index));
+  if (terms.length === 0) terms.push(...keyTermsOf(record.history, [], index, share));
   if (terms.length === 0) terms.push(record.title, record.complaint);
 
   // A quote would make a phrase compulsory, and a "no" would run on over commas.

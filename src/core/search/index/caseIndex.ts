@@ -5,8 +5,8 @@ import { FIELDS, itemsOf } from "../fields";
 import type { Language } from "../language";
 import { FieldStatistics } from "./fieldStatistics";
 import { pack, termAt, type PackedText, type Phrase } from "./packedText";
-import { findPhrase } from "./phrases";
-import { firstMention, slotOf, type Posting, type PostingList } from "./posting";
+import { findPhrase, phraseTest } from "./phrases";
+import { slotOf, type PostingList } from "./posting";
 import { PostingLists } from "./postingLists";
 
 /** Which cases use which words. Each case has a small number, which is used again once it is free. */
@@ -90,24 +90,25 @@ export class CaseIndex {
     this.freeNumbers.push(number);
   }
 
-  /** Where a word or phrase occurs. */
+  /** Where a word or phrase occurs. Stop words have no postings, so it needs one other word. */
   find(phrase: Phrase): PostingList {
-    let rarest: Term | undefined;
+    let rarest = 0;
     for (const term of phrase.terms) {
       if (this.language.vocabulary.isStopTerm(term)) continue;
-      if (rarest === undefined || this.casesWith(term) < this.casesWith(rarest)) rarest = term;
+      if (rarest === 0 || this.casesWith(term) < this.casesWith(rarest)) rarest = term;
     }
-    if (rarest === undefined) return findPhrase(phrase, this.everySlot(), this.texts, this.starts);
     const list = this.lists.listOf(rarest);
     return phrase.terms.length === 1
       ? list
       : findPhrase(phrase, list.postings, this.texts, this.starts);
   }
 
-  /** Stop words have no postings, so a phrase of nothing else may be anywhere. */
-  private everySlot(): Posting[] {
-    return Array.from(this.numbers.values()).flatMap((number) =>
-      FIELDS.map((_, field) => firstMention(slotOf(number, field), 0)),
-    );
+  /** A test, by case number, of whether a case holds the phrase. */
+  holding(phrase: Phrase): (number: number) => boolean {
+    const isIn = phraseTest(phrase);
+    return (number) => {
+      const text = this.texts[number];
+      return text !== undefined && isIn(text);
+    };
   }
 }

@@ -43,3 +43,14 @@ export function findPhrase(
   }
   return { postings, cases, affirming };
 }
+
+export function phraseTest(phrase: Phrase): (text: PackedText) => boolean {
+  const needle = stringOf(phrase.terms);
+  return (text) => {
+    let at = text.terms.indexOf(needle);
+    while (at >= 0 && stanceOfPhrase(text, at, phrase) === undefined) {
+      at = text.terms.indexOf(needle, at + 1);
+    }
+    return at >= 0;
+  };
+}

@@ -7,8 +7,9 @@ import type { Vocabulary } from "../analysis/vocabulary";
 import { guessesFor, type WordUsage } from "./guesses";
 import { WEIGHT, worthTo, type Clause, type Pattern } from "./pattern";
 
-/** Guessing is the slow part of a query, and a pasted page has no need of it. */
+/** Other wording is the slow part of a query, and the rest of a pasted page can do without it. */
 const MOST_WORDS_GUESSED = 40;
+const MOST_MENTIONS = 150;
 const LONGEST_COMPOUND = 24;
 
 export function patternFor(token: Token, terms: readonly Term[], weight: number): Pattern {
@@ -68,7 +69,7 @@ export function expand({ tokens, words }: Passage, usage: WordUsage): Clause[] {
     }
   };
 
-  for (const { concept, start, end } of language.mentionsIn(tokens)) {
+  for (const { concept, start, end } of language.mentionsIn(tokens).slice(0, MOST_MENTIONS)) {
     keepTogether(start, end);
     for (const wording of concept.wordings) offer(start, end, wording, WEIGHT.related);
   }

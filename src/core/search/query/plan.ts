@@ -10,11 +10,11 @@ function phraseOf(tokens: Int32Array): Pattern {
   return { terms, weight: WEIGHT.typed, worth: ANY_STANCE, widestGap: GAP.sentence };
 }
 
-/** Quoted words take no other wording. A phrase of stop words alone scores as one word. */
+/** Quoted words take no other wording. */
 function exactClauses(tokens: Int32Array): Clause[] {
-  const words = Array.from(tokens).filter((token) => !isStopWord(token));
-  if (words.length === 0) return [[phraseOf(tokens)]];
-  return words.map((token) => [patternFor(token, [termOf(token)], WEIGHT.typed)]);
+  return Array.from(tokens)
+    .filter((token) => !isStopWord(token))
+    .map((token) => [patternFor(token, [termOf(token)], WEIGHT.typed)]);
 }
 
 const isSame = (a: Pattern, b: Pattern): boolean =>
@@ -45,8 +45,7 @@ export function planQuery(query: string, index: CaseIndex): Plan {
   const parts = query.split(QUOTE_MARKS);
   // A quote that is not closed yet is read as plain words, so that results stay while typing.
   const isQuoted = (at: number): boolean => at % 2 === 1 && at < parts.length - 1;
-  const quoted = parts
-    .filter((_, at) => isQuoted(at))
+  const quoted = Array.from(new Set(parts.filter((_, at) => isQuoted(at))))
     .map((phrase) => reader.tokensOf(phrase))
     .filter((tokens) => tokens.length > 0);
   const passage = reader.passageOf(parts.filter((_, at) => !isQuoted(at)).join("\n"));

@@ -71,17 +71,17 @@ function idfOf(clause: Clause, lists: PostingList[], caseCount: number): number 
   return Math.log(1 + (caseCount - holders + 0.5) / (holders + 0.5));
 }
 
-function forEachCase({ postings }: PostingList, visit: (number: number) => void): void {
+function addPhraseBonus(scores: Float64Array, { postings }: PostingList): void {
   for (let i = 0, last = -1; i < postings.length; i++) {
     const number = postings[i]! >>> CASE_SHIFT;
-    if (number !== last) visit(number);
+    if (number !== last) scores[number]! *= PHRASE_BONUS;
     last = number;
   }
 }
 
 /** Each case's score by its number: 0 where it does not match. */
 export function scoreCases(plan: Plan, index: CaseIndex): Float64Array {
-  let scores = new Float64Array(index.cases().length);
+  const scores = new Float64Array(index.cases().length);
 
   for (const clause of plan.clauses) {
     const lists = clause.map((pattern) => index.find(pattern));
@@ -93,15 +93,16 @@ export function scoreCases(plan: Plan, index: CaseIndex): Float64Array {
     });
   }
 
-  if (plan.asTyped && plan.clauses.length > 0) {
-    forEachCase(index.find(plan.asTyped), (number) => (scores[number]! *= PHRASE_BONUS));
-  }
+  if (plan.asTyped) addPhraseBonus(scores, index.find(plan.asTyped));
 
+  // A quoted phrase of stop words has no word to score, so the cases that hold it tie.
+  if (plan.required.length > 0 && plan.clauses.length === 0) scores.fill(1);
   // Every case left holds the quoted phrases, so their bonus would change no rank or shown score.
   for (const phrase of plan.required) {
-    const kept = new Float64Array(scores.length);
-    forEachCase(index.find(phrase), (number) => (kept[number] = scores[number]!));
-    scores = kept;
+    const holds = index.holding(phrase);
+    for (let number = 0, end = scores.length; number < end; number++) {
+      if (scores[number] !== 0 && !holds(number)) scores[number] = 0;
+    }
   }
   return scores;
 }
