@@ -1,4 +1,5 @@
 import { STANCE } from "../analysis/token";
+import { withRoom } from "../analysis/tokenBuffer";
 import { stanceOfPhrase, stringOf, type PackedText, type Phrase } from "./packedText";
 import { FIELD_BITS, firstMention, SLOT_SHIFT, stanceIn, withAnotherMention } from "./posting";
 import type { Posting, PostingList } from "./posting";
@@ -11,7 +12,8 @@ export function findPhrase(
   starts: Int32Array,
 ): PostingList {
   const needle = stringOf(phrase.terms);
-  const postings: Posting[] = [];
+  let postings: Uint32Array = new Uint32Array(candidates.length);
+  let length = 0;
   let cases = 0;
   let affirming = 0;
   let lastCounted = -1;
@@ -26,14 +28,18 @@ export function findPhrase(
     lastSearched = number;
     if (at < 0) continue;
 
-    const firstOfSlot = postings.length;
+    const firstOfSlot = length;
     for (; at >= 0 && at < starts[slot + 1]!; at = text.terms.indexOf(needle, at + 1)) {
       const stance = at >= starts[slot]! ? stanceOfPhrase(text, at, phrase) : undefined;
       if (stance === undefined) continue;
       let place = firstOfSlot;
-      while (place < postings.length && stanceIn(postings[place]!) !== stance) place++;
-      postings[place] =
-        place < postings.length ? withAnotherMention(postings[place]!) : firstMention(slot, stance);
+      while (place < length && stanceIn(postings[place]!) !== stance) place++;
+      if (place < length) {
+        postings[place] = withAnotherMention(postings[place]!);
+        continue;
+      }
+      if (length >= count) postings = withRoom(postings, length + 1);
+      postings[length++] = firstMention(slot, stance);
       if (number !== lastCounted) cases++;
       lastCounted = number;
       if (stance >= STANCE.denied || number === lastAffirming) continue;
@@ -41,7 +47,7 @@ export function findPhrase(
       lastAffirming = number;
     }
   }
-  return { postings, cases, affirming };
+  return { postings: postings.subarray(0, length), cases, affirming };
 }
 
 export function phraseTest(phrase: Phrase): (text: PackedText) => boolean {

@@ -29,7 +29,7 @@ export function withAnotherMention(posting: Posting): Posting {
 }
 
 export interface PostingList {
-  postings: ArrayLike<Posting>;
+  postings: Uint32Array;
   /** How many cases they belong to, and how many of those do more than deny or suppose it. */
   cases: number;
   affirming: number;

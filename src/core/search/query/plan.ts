@@ -17,24 +17,26 @@ function exactClauses(tokens: Int32Array): Clause[] {
     .map((token) => [patternFor(token, [termOf(token)], WEIGHT.typed)]);
 }
 
-const isSame = (a: Pattern, b: Pattern): boolean =>
-  a.terms[0] === b.terms[0] && a.worth === b.worth && a.terms.join() === b.terms.join();
+/** Whether `a` scores at least as well wherever `b` matches, as "murmur" does for "heart murmur". */
+function covers(a: Pattern, b: Pattern): boolean {
+  if (a.weight < b.weight || a.worth !== b.worth || !b.terms.includes(a.terms[0]!)) return false;
+  return a.terms.length === 1 || a.terms.join() === b.terms.join();
+}
 
-/** Counts a repeated word once, and drops the patterns that repeat or that no case can match. */
+/** Counts a repeated word once, and drops the patterns that add nothing or that no case can match. */
 function tidied(clauses: Clause[], index: CaseIndex): Clause[] {
   const isUnused = (term: Term): boolean =>
     index.casesWith(term) === 0 && !index.language.vocabulary.isStopTerm(term);
   const byTypedWord = new Map<string, Clause>();
   for (const clause of clauses) {
     const key = `${clause[0]!.terms.join()} ${clause[0]!.worth[0]}`;
-    const kept = byTypedWord.get(key) ?? [];
-    byTypedWord.set(key, kept);
+    let kept = byTypedWord.get(key) ?? [];
     for (const pattern of clause) {
-      if (pattern.terms.some(isUnused)) continue;
-      const twin = kept.findIndex((other) => isSame(other, pattern));
-      if (twin < 0) kept.push(pattern);
-      else if (kept[twin]!.weight < pattern.weight) kept[twin] = pattern;
+      if (pattern.terms.some(isUnused) || kept.some((other) => covers(other, pattern))) continue;
+      kept = kept.filter((other) => !covers(pattern, other));
+      kept.push(pattern);
     }
+    byTypedWord.set(key, kept);
   }
   return Array.from(byTypedWord.values()).filter((clause) => clause.length > 0);
 }

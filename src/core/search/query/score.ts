@@ -3,7 +3,7 @@ import type { CaseIndex } from "../index/caseIndex";
 import type { FieldStatistics } from "../index/fieldStatistics";
 import { CASE_SHIFT, COUNT_BITS, FIELD_BITS, SLOT_SHIFT, STANCE_SHIFT } from "../index/posting";
 import type { PostingList } from "../index/posting";
-import type { Clause, Plan } from "./pattern";
+import type { Clause, Pattern, Plan } from "./pattern";
 
 const PHRASE_BONUS = 1.5;
 /** Scores are whole numbers of this many parts, so that equal cases tie in any order of adding. */
@@ -82,9 +82,17 @@ function addPhraseBonus(scores: Float64Array, { postings }: PostingList): void {
 /** Each case's score by its number: 0 where it does not match. */
 export function scoreCases(plan: Plan, index: CaseIndex): Float64Array {
   const scores = new Float64Array(index.cases().length);
+  // A phrase stands in the clause of each of its words, and is looked for once.
+  const found = new Map<string, PostingList>();
+  const find = (pattern: Pattern): PostingList => {
+    if (pattern.terms.length === 1) return index.find(pattern);
+    const key = pattern.terms.join();
+    if (!found.has(key)) found.set(key, index.find(pattern));
+    return found.get(key)!;
+  };
 
   for (const clause of plan.clauses) {
-    const lists = clause.map((pattern) => index.find(pattern));
+    const lists = clause.map(find);
     const idf = idfOf(clause, lists, index.size);
     const tally = { scores, earned: index.fields.zeroBySlot(), hasOnePattern: clause.length === 1 };
     clause.forEach(({ weight, worth }, i) => {
