@@ -68,3 +68,14 @@ test("when a screen can't be drawn, export still works and Try again leads Home"
   expect(screen.getByText("Recent cases")).toBeOnTheScreen();
   for (const spy of [quiet, broken]) spy.mockRestore();
 });
+
+test("a notebook over 50 MB is shared as several files, one at a time", async () => {
+  const result = "猫".repeat(5000);
+  const diagnostics = Array.from({ length: 40 }, (_, n) => ({ id: `${n}`, name: "Test", result }));
+  const cases = Array.from({ length: 90 }, () => makeCase({ diagnostics }));
+  const { files } = await renderApp({ url: "/settings", cases });
+  await tap(/^Export backup/);
+  await tap("Save file 1");
+  await tap("Save file 2");
+  expect(files.shared.map(({ text }) => JSON.parse(text).cases.length)).toEqual([87, 3]);
+});

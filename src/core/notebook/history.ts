@@ -31,6 +31,7 @@ export interface History {
   isEmpty(): boolean;
   /** Also drops what has expired. */
   readAll(keys: readonly string[]): Job<void>;
+  /** Carries on past a key that storage refuses to remove, since the others still make room. */
   empty(keys: readonly string[]): Job<void>;
 }
 
@@ -94,6 +95,7 @@ export function openHistory(records: Records, cases: CaseList, now: () => Date):
       (deleted ??= [...deletedById.values()].sort((a, b) => (a.keptAt < b.keptAt ? 1 : -1))),
     isEmpty: () => withHistory.size === 0,
     readAll: (keys) => eachInSteps(idsUnder(PREFIXES.history, keys), expire),
-    empty: (keys) => eachInSteps(idsUnder(PREFIXES.history, keys), drop),
+    empty: (keys) =>
+      eachInSteps(idsUnder(PREFIXES.history, keys), (id) => ifPossible(() => drop(id))),
   };
 }

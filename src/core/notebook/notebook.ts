@@ -21,11 +21,9 @@ function listen<Listener>(listeners: Set<Listener>, listener: Listener): () => v
 }
 
 function* emptyHistory({ history, journal, publish }: Parts): Job<void> {
-  try {
-    yield* history.empty(journal.getAllKeys());
-  } finally {
-    publish();
-  }
+  yield* history.empty(journal.getAllKeys());
+  publish();
+  if (!history.isEmpty()) throw new Error("Some of the history could not be removed");
 }
 
 /** Reads only what Home needs and writes nothing. `load` does the rest. */

@@ -55,3 +55,15 @@ test("history can be emptied when storage is full", () => {
   expect(notebook.getState()).toMatchObject({ deleted: [], hasHistory: false, total: 1 });
   expect(store.getAllKeys().join()).not.toContain("history");
 });
+
+test("one version that can't be removed does not keep the others", () => {
+  const other = makeCase();
+  const store = storeWithCases([record, other]);
+  const notebook = launch(store);
+  for (const { id } of [record, other]) notebook.deleteCase(id);
+  store.beforeWrite = (key) => {
+    if (key.endsWith(record.id)) throw new Error("Refused");
+  };
+  expect(() => runAtOnce(notebook.emptyHistory())).toThrow();
+  expect(notebook.getState().deleted).toMatchObject([{ record }]);
+});
