@@ -5,6 +5,8 @@ import type { SynonymTopic } from "./builtIn";
 /** A synonym group as the engine reads it. */
 export interface Concept {
   topic: SynonymTopic | "user";
+  usualName: string;
+  /** The usual name comes first. */
   wordings: Term[][];
 }
 
@@ -25,7 +27,7 @@ export class Thesaurus {
   constructor(private readonly reader: Reader) {}
 
   add(topic: Concept["topic"], texts: readonly string[]): void {
-    const concept: Concept = { topic, wordings: [] };
+    const concept: Concept = { topic, usualName: texts[0] ?? "", wordings: [] };
     for (const text of texts) {
       const tokens = Array.from(this.reader.tokensOf(text));
       if (tokens.every(isStopWord)) continue;

@@ -31,6 +31,11 @@ test("not eating is a finding, and shorthand is given whole", () => {
   );
 });
 
+test("a case that is only a note is searched by its main findings and their usual names", () => {
+  const examFindings = "D+ since Sunday. Gave wormer and clipped nails. D+ watery.";
+  expect(similarQuery({ title: "Recheck", examFindings })).toBe("D+, diarrhoea");
+});
+
 test("a sparse case falls back to its title and complaint", () => {
   expect(
     similarQuery({ title: "Wobbly alpaca", complaint: "Head tilt", examFindings: "NAD" }),

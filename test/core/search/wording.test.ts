@@ -80,6 +80,8 @@ test.each([
   ["diarrhoea", "D-dimer"],
   ["vomiting", "VD view"],
   ["x-ray", "x 3 days"],
+  ["seizure", "fit and well"],
+  ["abrasion", "grazing"],
 ])("%s and %s stay apart", (a, b) => {
   expect(found(a, a, b)).toEqual([a]);
   if (a.length > 3) expect(found(a, b)).toEqual([]);

@@ -11,7 +11,10 @@ const IRREGULAR = new Map(
 );
 
 /** Words that would become another word if their ending went. */
-const WHOLE = new Set(wordList("lens news evening earring lambing foaling kidding heaves"));
+const WHOLE = new Set(
+  wordList(`lens news evening earring lambing foaling kidding heaves grazing choking stroking
+    dripping mets fits fitting`),
+);
 
 const PLURAL = /(?:..[^siu]|^[^aeious]{2})s$/;
 const LATIN_PLURAL = /..(?:[uol]l|ch|ng|mb|[cs]c|[ei]|er|r[ps]|nth|gm)i$/;

@@ -61,7 +61,7 @@ export const digestive: readonly (readonly string[])[] = [
   ["gastric dilatation-volvulus", "GDV", "gastric torsion", "twisted stomach"],
   ["foreign body", "FB", "foreign object", "foreign material"],
   ["intestinal obstruction", "bowel obstruction", "intestinal blockage", "gut blockage"],
-  ["dietary indiscretion", "scavenging", "garbage gut", "bin raiding"],
+  ["dietary indiscretion", "scavenging", "bin raiding"],
   ["inflammatory bowel disease", "IBD", "chronic enteropathy"],
   ["protein-losing enteropathy", "PLE"],
   ["exocrine pancreatic insufficiency", "EPI"],

@@ -1,5 +1,5 @@
 export const nervous: readonly (readonly string[])[] = [
-  ["seizure", "convulsion", "convulsing", "fits", "ictus"],
+  ["seizure", "convulsion", "convulsing", "fits", "fitting", "had a fit", "having a fit", "ictus"],
   ["epilepsy", "epileptic"],
   [
     "ataxia",
