@@ -30,7 +30,13 @@ export default function Editor(): ReactNode {
 
   if (id && !record) return <MissingScreen what="case" />;
   if (editing) {
-    return <CaseEditor editing={editing} startAt={SECTIONS.find((name) => name === section)} />;
+    return (
+      <CaseEditor
+        editing={editing}
+        openedFrom={id}
+        startAt={SECTIONS.find((name) => name === section)}
+      />
+    );
   }
   return (
     draft && (

@@ -31,9 +31,15 @@ const ROOM_BELOW_CURSOR = 160;
 interface CaseEditorProps {
   editing: Editing;
   startAt?: Section;
+  /** The case whose screen lies under the editor. A resumed draft may be of another. */
+  openedFrom?: string;
 }
 
-export function CaseEditor({ editing, startAt = "basics" }: CaseEditorProps): ReactNode {
+export function CaseEditor({
+  editing,
+  startAt = "basics",
+  openedFrom,
+}: CaseEditorProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const notebook = useNotebook();
@@ -67,9 +73,12 @@ export function CaseEditor({ editing, startAt = "basics" }: CaseEditorProps): Re
       draft.drop();
       showToast({ message: t("editor.saved") });
       leave(() =>
-        caseId
+        id === openedFrom
           ? router.dismissTo(caseHref(id))
-          : router.replace({ pathname: "/case/[id]", params: { id, from: "new" } }),
+          : router.replace({
+              pathname: "/case/[id]",
+              params: { id, from: caseId ? "draft" : "new" },
+            }),
       );
     });
   }

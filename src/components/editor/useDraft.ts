@@ -51,7 +51,7 @@ export function useDraft(caseId: string | null, form: CaseForm, changed: boolean
 
   function drop(): void {
     dropped.current = true;
-    if (hasDraft) attempt(() => notebook.clearDraft());
+    attempt(() => notebook.clearDraft());
   }
 
   const upToDate = hasDraft && kept === form;
