@@ -11,12 +11,20 @@ export function uniqueChips(chips: readonly string[]): string[] {
 
 // A comma inside brackets or between digits belongs to its item: "1,25-dihydroxyvitamin D".
 const LIST_ITEM = /(?:\([^()\n]*\)|\d,(?=\d)|[^,;\t\r\n•])+/g;
-const LIST_MARKER = /^(?:[-*–]|\d{1,2}[.)])\s+/;
+const NUMBER_OR_STAR = /^ *(?:\*|\d{1,2}[.)]) +/gm;
+const DASH = /^ *[-–] +/gm;
+
+/** A dash is a bullet only where it starts every line of several. Elsewhere it may mean negative. */
+function withoutBullets(text: string): string {
+  const lines = text.match(/^.*\S/gm)?.length ?? 0;
+  if (lines < 2) return text;
+  return text.replace(text.match(DASH)?.length === lines ? DASH : NUMBER_OR_STAR, "");
+}
 
 /** Reads a typed or pasted list as chips. */
 export function splitChips(text: string): string[] {
-  const items = (text.match(LIST_ITEM) ?? []).map((item) => item.trim()).filter(Boolean);
-  return uniqueChips(items.length > 1 ? items.map((item) => item.replace(LIST_MARKER, "")) : items);
+  const items = withoutBullets(text).match(LIST_ITEM) ?? [];
+  return uniqueChips(items.map((item) => item.trim()).filter(Boolean));
 }
 
 /**

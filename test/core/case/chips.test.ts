@@ -8,6 +8,8 @@ test.each([
   ["Mass (left flank, 3 cm), pain", ["Mass (left flank, 3 cm)", "pain"]],
   ["- cough\r\n- sneeze\r\n", ["cough", "sneeze"]],
   ["1. cough\n2) -ve FeLV", ["cough", "-ve FeLV"]],
+  ["- FeLV, - FIV", ["- FeLV", "- FIV"]],
+  ["+ Coombs\n- FeLV", ["+ Coombs", "- FeLV"]],
   ["Cough, cough, COUGH", ["Cough"]],
   [" , ;", []],
 ])("the list %j becomes %j", (text, chips) => {
