@@ -3,7 +3,7 @@
 const light = {
   background: "#F4F6FA",
   surface: "#FFFFFF",
-  hairline: "#E3E8F0",
+  divider: "#E3E8F0",
   outline: "#8492A8",
   heading: "#213C68",
   body: "#14213A",
@@ -26,7 +26,7 @@ const light = {
 const dark = {
   background: "#0D1624",
   surface: "#172336",
-  hairline: "#26354C",
+  divider: "#26354C",
   outline: "#6A7B96",
   heading: "#EAF0F9",
   body: "#DCE4F0",

@@ -27,7 +27,7 @@ export function LogPreview({ cases, columns }: CaseLog): ReactNode {
       <Card className="py-1.5">
         <PreviewTable cases={cases.slice(0, SHOWN)} columns={columns} />
         {cases.length > SHOWN && (
-          <View className="border-t border-hairline px-4 py-2">
+          <View className="border-t border-divider px-4 py-2">
             <Text variant="meta">{t("caseLog.more", { count: cases.length - SHOWN })}</Text>
           </View>
         )}

@@ -44,7 +44,7 @@ export function PreviewTable({ cases, columns }: CaseLog): ReactNode {
           <View
             key={record.id}
             role="row"
-            className="flex-row gap-3 border-t border-hairline px-4 py-2"
+            className="flex-row gap-3 border-t border-divider px-4 py-2"
           >
             {columns.map((field) => (
               <Text

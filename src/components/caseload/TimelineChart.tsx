@@ -35,7 +35,7 @@ export function TimelineChart({ timeline: { unit, columns } }: { timeline: Timel
           >
             <Text variant="meta">{t("common.number", { value: count })}</Text>
             <View
-              className={`self-stretch rounded-md ${count > 0 ? "bg-accent" : "bg-hairline"}`}
+              className={`self-stretch rounded-md ${count > 0 ? "bg-accent" : "bg-divider"}`}
               style={{ height: Math.max(SHORTEST, (count / most) * TALLEST) }}
             />
             <Text variant="meta">{formatDay(start, unit === "year" ? "yyyy" : monthPattern)}</Text>

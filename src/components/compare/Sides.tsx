@@ -17,7 +17,7 @@ export function Sides({
 }: SidesLayout & { children(side: Side): ReactNode }): ReactNode {
   if (stackedTitles) {
     return SIDES.map((side) => (
-      <View key={side} className="gap-1 border-l-2 border-hairline pl-2.5">
+      <View key={side} className="gap-1 border-l-2 border-divider pl-2.5">
         <Text variant="meta" numberOfLines={1}>
           {stackedTitles[side]}
         </Text>
@@ -28,7 +28,7 @@ export function Sides({
   return (
     <View className="flex-row gap-2.5">
       <View className="flex-1">{children("left")}</View>
-      <View className="w-px bg-hairline" />
+      <View className="w-px bg-divider" />
       <View className="flex-1">{children("right")}</View>
     </View>
   );

@@ -29,7 +29,7 @@ export function Screen({ header, actions, step, children }: ScreenProps): ReactN
       style={{ flex: 1 }}
     >
       <View
-        className={header ? "border-b border-hairline bg-surface" : "bg-background"}
+        className={header ? "border-b border-divider bg-surface" : "bg-background"}
         style={{ ...sides, paddingTop: insets.top }}
       >
         {header ? (
@@ -40,7 +40,7 @@ export function Screen({ header, actions, step, children }: ScreenProps): ReactN
         {children}
       </View>
       <View
-        className={actions ? "border-t border-hairline bg-surface" : "bg-background"}
+        className={actions ? "border-t border-divider bg-surface" : "bg-background"}
         style={{ ...sides, paddingBottom: insets.bottom }}
       >
         {actions ? (

@@ -16,7 +16,7 @@ export function StepBar({ step }: { step: (typeof STEPS)[number] }): ReactNode {
         {STEPS.map((each, at) => (
           <View
             key={each}
-            className={`h-1 flex-1 rounded-full ${at < number ? "bg-accent" : "bg-hairline"}`}
+            className={`h-1 flex-1 rounded-full ${at < number ? "bg-accent" : "bg-divider"}`}
           />
         ))}
       </View>

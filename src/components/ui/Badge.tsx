@@ -16,7 +16,7 @@ interface BadgeProps {
 
 /** A small label. It is not a control: wrap it in a `Tappable` to make it one. */
 export function Badge({ children, tone, icon, endIcon }: BadgeProps): ReactNode {
-  const ground = tone ? TINT_CLASS[tone] : "bg-hairline";
+  const ground = tone ? TINT_CLASS[tone] : "bg-divider";
   return (
     <View
       className={`max-w-full flex-row items-center gap-1 rounded-control px-2.5 py-[3px] ${ground}`}

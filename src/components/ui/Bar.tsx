@@ -9,7 +9,7 @@ interface BarProps extends ViewProps {
 /** Only a picture: say its number beside it. */
 export function Bar({ value, className = "", ...rest }: BarProps): ReactNode {
   return (
-    <View className={`h-2 overflow-hidden rounded-full bg-hairline ${className}`} {...rest}>
+    <View className={`h-2 overflow-hidden rounded-full bg-divider ${className}`} {...rest}>
       <View className="h-full rounded-full bg-accent" style={{ width: `${value * 100}%` }} />
     </View>
   );

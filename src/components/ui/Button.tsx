@@ -10,7 +10,7 @@ import { Text } from "./Text";
 
 const VARIANTS = {
   primary: { classes: "bg-action grow-[3]", color: "action-label" },
-  secondary: { classes: "bg-hairline grow-[2]", color: "heading" },
+  secondary: { classes: "bg-divider grow-[2]", color: "heading" },
   danger: { classes: "bg-danger grow-[3]", color: "action-label" },
 } as const;
 

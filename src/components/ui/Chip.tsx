@@ -18,7 +18,7 @@ interface ChipProps extends Pick<ViewProps, "onLayout"> {
 export function Chip(props: ChipProps): ReactNode {
   const { label, spokenLabel = label, onPress, role = "button", selected = false, endIcon } = props;
   const color = selected ? "action-label" : "body";
-  const look = selected ? "border-action bg-action" : "border-hairline bg-surface";
+  const look = selected ? "border-action bg-action" : "border-divider bg-surface";
   return (
     <Tappable
       role={role}

@@ -16,7 +16,7 @@ interface OptionCardProps {
 
 /** A radio button with room to explain itself. Put the set in a view with the radiogroup role. */
 export function OptionCard({ label, detail, selected, onPress }: OptionCardProps): ReactNode {
-  const look = selected ? "border-accent bg-accent-tint" : "border-hairline bg-surface";
+  const look = selected ? "border-accent bg-accent-tint" : "border-divider bg-surface";
   return (
     <Tappable
       role="radio"

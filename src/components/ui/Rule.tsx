@@ -2,5 +2,5 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 export function Rule(): ReactNode {
-  return <View className="h-px bg-hairline" />;
+  return <View className="h-px bg-divider" />;
 }

@@ -19,12 +19,12 @@ h1 { padding: 8px 0 12px; font-size: 26px; line-height: 1.2; border-bottom: 2px 
 .facts dt { color: var(--quiet); font-size: 10.5px }
 .facts dd { font-weight: bold; white-space: pre-wrap }
 section { padding-bottom: 10px }
-h2 { padding: 12px 0 4px; border-top: 1px solid var(--hairline); break-after: avoid }
+h2 { padding: 12px 0 4px; border-top: 1px solid var(--divider); break-after: avoid }
 th, td { padding: 4px 0 }
 th { width: 25%; padding-right: 12px; color: var(--quiet); font-weight: normal }
 li { display: inline-block; max-width: 100%; margin: 0 5px 4px 0; padding: 0 9px;
-  border: 1px solid var(--hairline); border-radius: 11px }
-footer { padding-top: 10px; border-top: 1px solid var(--hairline); color: var(--quiet); font-size: 10px }`;
+  border: 1px solid var(--divider); border-radius: 11px }
+footer { padding-top: 10px; border-top: 1px solid var(--divider); color: var(--quiet); font-size: 10px }`;
 
 const row = (label: string, html: string): string =>
   `<tr><th>${escapeHtml(label)}</th><td>${html}</td></tr>`;

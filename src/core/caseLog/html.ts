@@ -5,7 +5,7 @@ export function escapeHtml(text: string): string {
 }
 
 /** The app's light colours, by role. */
-type PrintColors = Record<"heading" | "body" | "quiet" | "accent" | "hairline", string>;
+type PrintColors = Record<"heading" | "body" | "quiet" | "accent" | "divider", string>;
 
 export interface PrintStyle {
   language: string;

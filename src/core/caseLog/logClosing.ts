@@ -20,7 +20,7 @@ const FIXED_HEIGHT = 160;
 export const CLOSING_CSS = `
 .closing h2 { padding: 22px 0 4px; break-after: avoid }
 .totals div { display: inline-flex; justify-content: space-between; width: 23%; margin-right: 2%;
-  padding: 4px 0 3px; border-bottom: 1px solid var(--hairline) }
+  padding: 4px 0 3px; border-bottom: 1px solid var(--divider) }
 .totals dd, .totals div:last-child { font-weight: bold }
 .signing { break-inside: avoid }
 .signing p { display: inline-block; width: 31%; margin: 44px 2% 0 0; padding-top: 4px;

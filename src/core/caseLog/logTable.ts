@@ -12,8 +12,8 @@ export const TABLE_CSS = `
 th, td { padding: ${PAGE.padding}px; tab-size: 2 }
 th { color: var(--heading); vertical-align: bottom; border-bottom: 2px solid var(--heading) }
 tr { break-inside: avoid }
-.case td { border-top: 1px solid var(--hairline) }
-tbody { border-bottom: 1px solid var(--hairline) }
+.case td { border-top: 1px solid var(--divider) }
+tbody { border-bottom: 1px solid var(--divider) }
 td:first-child, .below span { color: var(--quiet) }
 .title { color: var(--heading); font-weight: bold }
 .below td { padding-top: 0; padding-bottom: ${BELOW_SPACING}px }
