@@ -10,9 +10,8 @@ const SHORT_START = 3;
 const LONG_START = 6;
 const LONGEST = 40;
 const LETTERS = 26;
-const BUCKET_BITS = 16;
-const HASH_SHIFT = 32 - BUCKET_BITS;
-const HASH_FACTOR = 92_821_597;
+/** A prime, so that a key's remainder is hash enough. */
+const BUCKETS = 65_371;
 
 /** One bit for each letter that the word holds. */
 function letterSet(word: string): number {
@@ -31,15 +30,15 @@ const CONSONANTS = ~letterSet("aeiouyh");
 
 /** Lists of word numbers by hashed key, each linked from its newest word down to 0. */
 class Chains {
-  readonly heads = new Int32Array(1 << BUCKET_BITS);
+  readonly heads = new Int32Array(BUCKETS);
   next: Int32Array = new Int32Array(0);
 
   first(key: number): number {
-    return this.heads[(key * HASH_FACTOR) >>> HASH_SHIFT]!;
+    return this.heads[key % BUCKETS]!;
   }
 
   add(key: number, number: number): void {
-    const bucket = (key * HASH_FACTOR) >>> HASH_SHIFT;
+    const bucket = key % BUCKETS;
     this.next = withRoom(this.next, number + 1);
     this.next[number] = this.heads[bucket]!;
     this.heads[bucket] = number;
@@ -74,17 +73,18 @@ export class SpellingIndex {
   }
 
   /** The longer words that begin with `start`, which has at least three letters. */
-  startingWith(start: string): Spelling[] {
+  startingWith(start: string): Term[] {
     const { words, letterSets } = this;
     const isLong = start.length >= LONG_START;
     const chains = isLong ? this.byLongStart : this.byShortStart;
     const wanted = letterSet(start);
-    const found: Spelling[] = [];
+    const { next } = chains;
+    const found: Term[] = [];
     const key = hashOfStart(start, isLong ? LONG_START : SHORT_START);
-    for (let number = chains.first(key); number !== 0; number = chains.next[number]!) {
+    for (let number = chains.first(key); number !== 0; number = next[number]!) {
       if ((letterSets[number]! & wanted) !== wanted) continue;
       const word = words[number]!;
-      if (word !== start && word.startsWith(start)) found.push({ word, term: this.terms[number]! });
+      if (word !== start && word.startsWith(start)) found.push(this.terms[number]!);
     }
     return found;
   }
@@ -108,7 +108,7 @@ export class SpellingIndex {
       for (let toAdd = lacked ? inItsPlace : others, added = -1; added !== 0; toAdd ^= added) {
         added = toAdd & -toAdd;
         const letters = own - lacked + added;
-        const bucket = ((letters + initial) * HASH_FACTOR) >>> HASH_SHIFT;
+        const bucket = (letters + initial) % BUCKETS;
         for (let number = heads[bucket]!; number !== 0; number = next[number]!) {
           if (letterSets[number] !== letters) continue;
           const other = words[number]!;

@@ -38,14 +38,15 @@ function completionsOf(word: string, term: Term, usage: WordUsage): Term[] {
   const kind = !isUsed ? "unknown" : usage.language.isListed(term) ? "listed" : "used";
   if (word.length < SHORTEST_START[kind]) return [];
 
-  const starts = [respell(word)];
-  // Half of a UK "ae" or "oe".
-  if (!isUsed && /...[ao]e?$/.test(word)) starts.push(respell(word.replace(/[ao]e?$/, "e")));
-  const terms = starts
-    .flatMap((start) => vocabulary.spellings.startingWith(start))
-    .map((spelling) => spelling.term)
-    .concat(isUsed ? [] : ENDING_RESTS.flatMap((rest) => vocabulary.termOfWord(word + rest) ?? []))
-    .filter((other) => other !== term && isInUse(other, usage));
+  const longer = vocabulary.spellings.startingWith(respell(word));
+  if (!isUsed) {
+    for (const rest of ENDING_RESTS) longer.push(vocabulary.termOfWord(word + rest) ?? term);
+    // Half of a UK "ae" or "oe".
+    const joined = respell(word.replace(/(...)[ao]e?$/, "$1e"));
+    if (joined !== word)
+      vocabulary.spellings.startingWith(joined).forEach((other) => longer.push(other));
+  }
+  const terms = longer.filter((other) => other !== term && isInUse(other, usage));
   return commonestFirst(terms, usage).slice(0, MOST_COMPLETIONS);
 }
 
@@ -54,13 +55,16 @@ function clippingsOf(term: Term, { language }: WordUsage): Term[] {
   const { vocabulary } = language;
   const stem = vocabulary.stemOf(term);
   const clippings: Term[] = [];
-  for (let length = SHORTEST_CLIPPING; length < stem.length && language.isListed(term); length++) {
+  if (!language.isListed(term)) return clippings;
+  for (let length = SHORTEST_CLIPPING; length < stem.length; length++) {
     const clipped = vocabulary.termOfStem(stem.slice(0, length));
     if (clipped === undefined || language.isListed(clipped) || language.isRoutine(clipped))
       continue;
     const isAmbiguous = vocabulary.spellings
       .startingWith(stem.slice(0, length))
-      .some((other) => language.isListed(other.term) && other.word[length] !== stem[length]);
+      .some(
+        (other) => language.isListed(other) && vocabulary.stemOf(other)[length] !== stem[length],
+      );
     if (!isAmbiguous) clippings.push(clipped);
   }
   return clippings;

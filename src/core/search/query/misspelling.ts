@@ -13,10 +13,13 @@ const CONTRASTS = wordList(`hypo/hyper ile/ili ureter/urethr abduc/adduc abax/ad
   set.split("/"),
 );
 
+function hasOwnPart(word: string, other: string, parts: string[]): boolean {
+  for (const part of parts) if (word.indexOf(part) >= 0 && other.indexOf(part) < 0) return true;
+  return false;
+}
+
 function crossMeaning(a: string, b: string): boolean {
-  const onlyIn = (word: string, other: string, parts: string[]): boolean =>
-    parts.some((part) => word.includes(part) && !other.includes(part));
-  return CONTRASTS.some((parts) => onlyIn(a, b, parts) && onlyIn(b, a, parts));
+  return CONTRASTS.some((parts) => hasOwnPart(a, b, parts) && hasOwnPart(b, a, parts));
 }
 
 const undoubled = (word: string): string => word.replace(/(.)\1/g, "$1");

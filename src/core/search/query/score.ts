@@ -12,14 +12,13 @@ const PARTS = 2 ** 24;
 interface Tally {
   /** By case number. */
   scores: Float64Array;
-  /** By slot: what the present clause has earned there. */
-  earned: Int32Array;
-  hasOnePattern: boolean;
+  /** By slot: what the present clause has earned there. A clause of one pattern needs none. */
+  earned?: Int32Array;
 }
 
 /** Most of a query's time is spent in this loop. */
 function addPostings(
-  { scores, earned, hasOnePattern }: Tally,
+  { scores, earned }: Tally,
   { postings }: PostingList,
   factorByStance: readonly number[],
   fields: FieldStatistics,
@@ -33,30 +32,28 @@ function addPostings(
   const countBits = COUNT_BITS;
   const stanceShift = STANCE_SHIFT;
   const statedFactor = factorByStance[STANCE.stated]!;
-  // Backwards, so that a field's stated mention comes after any that compete with it.
-  for (let i = postings.length - 1, contested = -1; i >= 0; i--) {
+  let lastSlot = -1;
+  let lastScore = 0;
+  for (let i = 0, count = postings.length; i < count; i++) {
     const posting = postings[i]!;
     const slot = posting >>> slotShift;
     const single = singleMention[shapes[slot]!];
-    let score: number;
     const kind = posting & stanceAndCount;
-    if (kind !== 0 || single === undefined) {
+    let score: number;
+    if (!kind && single) {
+      score = (statedFactor * single) | 0;
+    } else {
       const repeats = kind & countBits;
       const inField = (!repeats && single) || fields.score(shapes[slot]!, repeats + 1);
       score = (factorByStance[kind >> stanceShift]! * inField) | 0;
-      contested = slot;
-    } else {
-      score = (statedFactor * single) | 0;
-      if (hasOnePattern && slot !== contested) {
-        scores[slot >> fieldBits]! += score;
-        continue;
-      }
     }
-    const rise = score - earned[slot]!;
-    if (rise > 0) {
-      earned[slot] = score;
-      scores[slot >> fieldBits]! += rise;
-    }
+    // A field counts once, by its best match.
+    const before = earned ? earned[slot]! : slot === lastSlot ? lastScore : 0;
+    if (score <= before) continue;
+    scores[slot >> fieldBits]! += score - before;
+    if (earned) earned[slot] = score;
+    lastSlot = slot;
+    lastScore = score;
   }
 }
 
@@ -94,7 +91,7 @@ export function scoreCases(plan: Plan, index: CaseIndex): Float64Array {
   for (const clause of plan.clauses) {
     const lists = clause.map(find);
     const idf = idfOf(clause, lists, index.size);
-    const tally = { scores, earned: index.fields.zeroBySlot(), hasOnePattern: clause.length === 1 };
+    const tally = { scores, earned: clause.length > 1 ? index.fields.zeroBySlot() : undefined };
     clause.forEach(({ weight, worth }, i) => {
       const factors = worth.map((value) => PARTS * idf * weight * value);
       addPostings(tally, lists[i]!, factors, index.fields);
