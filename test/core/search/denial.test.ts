@@ -24,6 +24,8 @@ test.each([
   ["vomiting", "Vomiting: none"],
   ["cough", "Cough: no"],
   ["fleas", "fleas not seen"],
+  ["murmur", "murmur not heard today"],
+  ["seizure", "free of seizures"],
   ["giardia", "negative for Giardia"],
   ["FeLV", "FeLV/FIV -ve"],
   ["FeLV", "FeLV and FIV tests were negative"],

@@ -40,7 +40,7 @@ const WORDS_BY_ROLE: Record<Exclude<keyof typeof ROLE, "content">, string> = {
   positive: "positive pos",
   if: "if unless prevent incase warn warned warning",
   // Cues only with the word that follows: "monitor for", "risk of", "in case of", "ruled out".
-  watch: "monitor watch observe obs risk risks chance case side ruled look lookout",
+  watch: "monitor watch observe obs risk risks chance case side ruled look lookout free",
 };
 
 /** The role and stop-word bits of each word that has any. */

@@ -1,4 +1,5 @@
 import { denialEnd, subjectStart, suppositionEnd } from "./scope";
+import { stem } from "./stem";
 import {
   GAP,
   gapOf,
@@ -62,6 +63,12 @@ function supposeAfter(tokens: Int32Array, cue: number): void {
   mark(tokens, cue + 1, suppositionEnd(tokens, cue + 1), STANCE.supposed);
 }
 
+/** "Murmur not heard today" denies what comes before, and "not heard coughing" what comes after. */
+function isPassive(tokens: Int32Array, verb: number, nextStem: string): boolean {
+  if (roleOf(tokens[verb]!) !== ROLE.observed) return false;
+  return !runsOn(tokens, verb) || ["today", "on", "at", "by"].includes(nextStem);
+}
+
 function applyCue(tokens: Int32Array, cue: number, vocabulary: Vocabulary): void {
   const stemAt = (at: number): string => vocabulary.stemOf(termOf(tokens[at] ?? 0));
   const next = runsOn(tokens, cue) ? stemAt(cue + 1) : "";
@@ -74,7 +81,7 @@ function applyCue(tokens: Int32Array, cue: number, vocabulary: Vocabulary): void
       }
       return;
     case ROLE.not:
-      if (next && roleOf(tokens[cue + 1]!) === ROLE.observed && !runsOn(tokens, cue + 1)) {
+      if (next && isPassive(tokens, cue + 1, stemAt(cue + 2))) {
         markBefore(tokens, cue, STANCE.denied);
       } else if (next !== "rule" && next !== "exclud" && next !== "sure") {
         denyAfter(tokens, cue, REACH.not);
@@ -95,6 +102,8 @@ function applyCue(tokens: Int32Array, cue: number, vocabulary: Vocabulary): void
       return supposeAfter(tokens, cue);
     default:
       if (stemAt(cue) === "rule" && next === "out") markBefore(tokens, cue, STANCE.denied);
+      else if (stemAt(cue) === stem("free") && /^(?:of|from)$/.test(next))
+        denyAfter(tokens, cue, REACH.no);
       else if (stemAt(cue) === "case" && previous === "in") supposeAfter(tokens, cue);
       else if (SUPPOSING.test(`${stemAt(cue)} ${next}`)) supposeAfter(tokens, cue + 1);
   }

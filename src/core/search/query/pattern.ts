@@ -24,7 +24,7 @@ export interface Plan {
 export const WEIGHT = { typed: 1, guessed: 0.6, related: 0.5 } as const;
 
 /** A mention that says the opposite of the query. Low, yet above the cut in an equal case. */
-const OPPOSED = 0.15;
+const OPPOSED = 0.2;
 
 // Columns follow STANCE: stated, positive, lacking, denied, supposed.
 export const ANY_STANCE = [1, 1, 1, 1, 1];
