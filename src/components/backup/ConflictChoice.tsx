@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { countsOf, type ImportPlan } from "@/core/import/plan";
 import type { ConflictRule } from "@/core/import/types";
 
-import { Heading, OptionCard, Text } from "../ui";
+import { Heading, OptionCard } from "../ui";
 
 interface ConflictChoiceProps {
   plan: ImportPlan;
@@ -16,38 +16,32 @@ interface ConflictChoiceProps {
 export function ConflictChoice({ plan, rule, onChange }: ConflictChoiceProps): ReactNode {
   const { t } = useTranslation();
   const { keptLocal, replaced, identical } = countsOf(plan, "keepNewer");
-  const differing = keptLocal + replaced;
-  if (differing + identical === 0) return null;
+  const count = keptLocal + replaced + identical;
+  if (count === 0) return null;
 
-  const heading = t("backup.conflicts.heading", { count: differing + identical });
+  const heading = t("backup.conflicts.heading", { count });
   const underKeepNewer = [
     keptLocal > 0 && t("backup.conflicts.stay", { count: keptLocal }),
     replaced > 0 && t("backup.conflicts.replaced", { count: replaced }),
+    identical > 0 && t("backup.conflicts.identical", { count: identical }),
   ];
   return (
     <>
-      <View className="mt-2">
-        <Heading>{heading}</Heading>
-        {identical > 0 && (
-          <Text variant="caption">{t("backup.conflicts.identical", { count: identical })}</Text>
-        )}
+      <Heading className="mt-2">{heading}</Heading>
+      <View role="radiogroup" aria-label={heading} className="gap-2.5">
+        <OptionCard
+          label={t("backup.conflicts.keepNewer")}
+          detail={underKeepNewer.filter(Boolean).join(", ")}
+          selected={rule === "keepNewer"}
+          onPress={() => onChange("keepNewer")}
+        />
+        <OptionCard
+          label={t("backup.conflicts.keepBoth")}
+          detail={t("backup.conflicts.keepBothNote", { count })}
+          selected={rule === "keepBoth"}
+          onPress={() => onChange("keepBoth")}
+        />
       </View>
-      {differing > 0 && (
-        <View role="radiogroup" aria-label={heading} className="gap-2.5">
-          <OptionCard
-            label={t("backup.conflicts.keepNewer")}
-            detail={underKeepNewer.filter(Boolean).join(", ")}
-            selected={rule === "keepNewer"}
-            onPress={() => onChange("keepNewer")}
-          />
-          <OptionCard
-            label={t("backup.conflicts.keepBoth")}
-            detail={t("backup.conflicts.keepBothNote")}
-            selected={rule === "keepBoth"}
-            onPress={() => onChange("keepBoth")}
-          />
-        </View>
-      )}
     </>
   );
 }

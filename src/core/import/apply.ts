@@ -29,9 +29,8 @@ function* changeOf(plan: ImportPlan, rule: ConflictRule): Job<BatchChange> {
   }
 
   yield* eachInSteps(plan.fresh, write);
-  yield* eachInSteps(plan.identical, leave);
   yield* eachInSteps(plan.newer, { keepNewer: write, keepBoth: copy, keepLocal: leave }[rule]);
-  yield* eachInSteps(plan.notNewer, rule === "keepBoth" ? copy : leave);
+  yield* eachInSteps(plan.notNewer.concat(plan.identical), rule === "keepBoth" ? copy : leave);
   const { synonymGroups, exported } = plan.incoming;
   return { cases, study, synonymGroups, exported };
 }

@@ -45,15 +45,16 @@ export function* planImport<Problem>(
 }
 
 export function countsOf(plan: ImportPlan, rule: ConflictRule): ImportCounts {
-  const differing = plan.newer.length + plan.notNewer.length;
-  const replaced = rule === "keepNewer" ? plan.newer.length : 0;
-  const keptBoth = rule === "keepBoth" ? differing : 0;
+  const { fresh, newer, notNewer, identical, incoming } = plan;
+  const differing = newer.length + notNewer.length;
+  const replaced = rule === "keepNewer" ? newer.length : 0;
+  const copies = rule === "keepBoth";
   return {
-    added: plan.fresh.length,
+    added: fresh.length,
     replaced,
-    keptLocal: differing - replaced - keptBoth,
-    keptBoth,
-    identical: plan.identical.length,
-    skipped: plan.incoming.skipped.length,
+    keptLocal: copies ? 0 : differing - replaced,
+    keptBoth: copies ? differing + identical.length : 0,
+    identical: copies ? 0 : identical.length,
+    skipped: incoming.skipped.length,
   };
 }

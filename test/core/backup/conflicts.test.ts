@@ -25,7 +25,11 @@ const open = () => launch(storeWithCases(local));
 
 test.each([
   ["keepNewer", { keptLocal: 1, replaced: 1 }, "Fresh,Newer,Same,Stays"],
-  ["keepBoth", { keptBoth: 2 }, "Fresh,Goes,Newer (imported),Older (imported),Same,Stays"],
+  [
+    "keepBoth",
+    { keptBoth: 3, identical: 0 },
+    "Fresh,Goes,Newer (imported),Older (imported),Same,Same (imported),Stays",
+  ],
   ["keepLocal", { keptLocal: 2 }, "Fresh,Goes,Same,Stays"],
 ])("%s settles each conflict, and Undo puts everything back", (rule, counts, titles) => {
   const notebook = open();
