@@ -32,7 +32,7 @@ export default function CaseLog(): ReactNode {
             <Rule />
             <ColumnChoice columns={columns} onChange={setColumns} />
           </Card>
-          <LogScope cases={cases} filter={filter} onChange={setFilter} />
+          <LogScope filter={filter} onChange={setFilter} />
           <LogPreview cases={cases} columns={columns} />
         </ScrollBody>
       </WhenLoaded>

@@ -1,13 +1,13 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { writeBackup } from "@/core/backup/writeBackup";
 import { useNotebook } from "@/stores/notebook";
 import { useAsk } from "@/stores/questions";
 import { useServices } from "@/stores/services";
-import { showToast } from "@/stores/toast";
+import { showFailure } from "@/stores/toast";
 
 import { useJob } from "./useJob";
+import { useOneAtATime } from "./useOneAtATime";
 
 interface BackupExporter {
   /** Null unless the file is being put together. */
@@ -22,7 +22,6 @@ export function useExportBackup(): BackupExporter {
   const { files } = useServices();
   const ask = useAsk();
   const { progress, run } = useJob();
-  const exporting = useRef(false);
 
   const askForPart = (number: number, total: number): Promise<"share" | undefined> =>
     ask({
@@ -40,12 +39,8 @@ export function useExportBackup(): BackupExporter {
     notebook.markExported();
   }
 
-  async function exportBackup(): Promise<void> {
-    if (exporting.current) return;
-    exporting.current = true;
-    await shareParts().catch(() => showToast({ message: t("backup.export.failed"), failed: true }));
-    exporting.current = false;
-  }
-
+  const exportBackup = useOneAtATime(() =>
+    shareParts().catch(() => showFailure(t("backup.export.failed"))),
+  );
   return { progress, exportBackup };
 }

@@ -8,7 +8,7 @@ import { caseHtml } from "@/core/caseLog/caseHtml";
 import { casePageWords } from "@/i18n/caseLogWords";
 import { useAsk } from "@/stores/questions";
 import { useServices } from "@/stores/services";
-import { showToast } from "@/stores/toast";
+import { showFailure } from "@/stores/toast";
 
 import { usePrintStyle } from "./usePrintStyle";
 
@@ -41,7 +41,7 @@ export function useShareCasePdf(): (record: Case) => Promise<void> {
         orientation: "portrait",
       });
     } catch {
-      showToast({ message: t("caseLog.failed"), failed: true });
+      showFailure(t("caseLog.failed"));
     }
   };
 }

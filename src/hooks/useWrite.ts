@@ -1,11 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/stores/toast";
-
-const asToast = (message: string): void => showToast({ message, failed: true });
+import { showFailure } from "@/stores/toast";
 
 /** Runs a change to the notebook, tells the user if storage refuses it, and says whether it held. */
-export function useWrite(tell = asToast): (change: () => void) => boolean {
+export function useWrite(tell = showFailure): (change: () => void) => boolean {
   const { t } = useTranslation();
   return (change) => {
     try {

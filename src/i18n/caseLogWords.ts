@@ -8,6 +8,7 @@ import type { CaseWords } from "@/core/caseLog/words";
 import type { CaseFilter } from "@/core/library/filter";
 
 import { formatDay } from "./dates";
+import { describeFilter, PARTS_BESIDES_DATES } from "./filterText";
 
 export function caseWords(t: TFunction): CaseWords {
   // Formatting is slow, and a long log has each day many times.
@@ -28,22 +29,6 @@ export function casePageWords(t: TFunction, today: Day): CasePageWords {
   };
 }
 
-/** Each part of a filter, apart from its dates, in words. */
-export function filterLabels(
-  t: TFunction,
-  cases: readonly Case[],
-  { species, status, tag, diagnosis }: CaseFilter,
-): { part: string; label: string }[] {
-  const labels = {
-    // The filter holds a species in lower case.
-    species: species === "" ? t("cases.noSpecies") : species && (cases[0]?.species ?? species),
-    status: status && t(`cases.status.${status}`),
-    tag: tag && t("library.narrowed.tag", { value: tag }),
-    diagnosis: diagnosis && t("library.narrowed.diagnosis", { value: diagnosis }),
-  };
-  return Object.entries(labels).flatMap(([part, label]) => (label ? { part, label } : []));
-}
-
 /** "24 cases · 3 Jan 2026 to 9 Mar 2026 · Dog", for cases in log order. */
 function scopeOf(t: TFunction, cases: readonly Case[], filter: CaseFilter): string {
   const dated = cases.filter((record) => record.dateSeen);
@@ -54,7 +39,7 @@ function scopeOf(t: TFunction, cases: readonly Case[], filter: CaseFilter): stri
   return [
     t("common.caseCount", { count: cases.length }),
     first === last ? first : t("caseLog.page.span", { first, last }),
-    ...filterLabels(t, cases, filter).map(({ label }) => label),
+    ...describeFilter(t, filter, PARTS_BESIDES_DATES).map(({ label }) => label),
   ]
     .filter(Boolean)
     .join(" · ");

@@ -17,3 +17,7 @@ export function showToast(content: ToastContent): void {
     visibilityTime: content.action || content.failed ? 8000 : 4000,
   });
 }
+
+export function showFailure(message: string): void {
+  showToast({ message, failed: true });
+}

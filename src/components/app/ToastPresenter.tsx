@@ -1,4 +1,4 @@
-import { useReducer, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
@@ -39,17 +39,14 @@ export function ToastPresenter({ children }: { children: ReactNode }): ReactNode
   const { left, right, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardState((state) => state.height);
   const reducedMotion = useReducedMotion();
-  const [tallestBar, noteBar] = useReducer(
-    (tallest, height: number) => Math.max(tallest, height),
-    0,
-  );
+  const [barHeight, setBarHeight] = useState(0);
   return (
-    <KeepToastsAbove value={noteBar}>
+    <KeepToastsAbove value={setBarHeight}>
       {children}
       <View
         pointerEvents="box-none"
         className="absolute top-0 overflow-hidden"
-        style={{ left, right, bottom: Math.max(keyboard, bottom) + tallestBar }}
+        style={{ left, right, bottom: Math.max(keyboard, bottom) + barHeight }}
       >
         <Toast
           type="notice"

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useNotebook } from "@/stores/notebook";
 import { useServices } from "@/stores/services";
-import { showToast } from "@/stores/toast";
+import { showFailure, showToast } from "@/stores/toast";
 
 import { TextField } from "../forms";
 import { Button, Callout, Dialog, MenuRow } from "../ui";
@@ -24,7 +24,7 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactNode {
     try {
       notebook.eraseAll(eraser);
     } catch {
-      return showToast({ message: t("backup.deleteAll.failed"), failed: true });
+      return showFailure(t("backup.deleteAll.failed"));
     }
     showToast({ message: t("backup.deleteAll.done") });
     router.dismissTo("/");

@@ -9,7 +9,7 @@ import { useWrite } from "@/hooks/useWrite";
 import { useNotebook, useNotebookState } from "@/stores/notebook";
 import { useAsk } from "@/stores/questions";
 import { useServices } from "@/stores/services";
-import { showToast } from "@/stores/toast";
+import { showFailure } from "@/stores/toast";
 
 import { Callout, ProgressBar, TextButton } from "../ui";
 
@@ -25,7 +25,7 @@ function DamagedCard(): ReactNode {
   const save = (): Promise<void> =>
     files
       .writeAndShare(damagedTextFile(damaged, new Date()))
-      .catch(() => showToast({ message: t("backup.export.failed"), failed: true }));
+      .catch(() => showFailure(t("backup.export.failed")));
 
   async function discard(): Promise<void> {
     const confirmed = await ask({

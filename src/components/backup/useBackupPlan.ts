@@ -12,25 +12,23 @@ type Reading = { progress: number } | { plan: BackupPlan } | { refusal: RefusalC
 export function useBackupPlan(file: PickedFile): Reading {
   const notebook = useNotebook();
   const { files } = useServices();
-  const [reading, setReading] = useState<Reading>({ progress: 0 });
+  const [reading, setReading] = useState<Reading>();
+  const [progress, setProgress] = useState(0);
 
   useEffect(() => {
-    let wanted = true;
-    function show(next: Reading): void {
-      if (!wanted) throw new Error("The screen was closed, so the rest need not be read");
-      setReading(next);
-    }
-    async function read(): Promise<void> {
+    const leaving = new AbortController();
+    async function read(): Promise<BackupPlan> {
       const job = planBackup(notebook, await readBytes(files, file), new Date());
-      show({ plan: await runInSlices(job, (progress) => show({ progress })) });
+      return runInSlices(job, setProgress, leaving.signal);
     }
-    read().catch((error: unknown) => {
-      if (wanted) show({ refusal: error instanceof FileRefusal ? error.code : "unreadable" });
-    });
-    return () => {
-      wanted = false;
-    };
+    read().then(
+      (plan) => setReading({ plan }),
+      (error) =>
+        leaving.signal.aborted ||
+        setReading({ refusal: error instanceof FileRefusal ? error.code : "unreadable" }),
+    );
+    return () => leaving.abort();
   }, [notebook, files, file]);
 
-  return reading;
+  return reading ?? { progress };
 }

@@ -3,28 +3,17 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { CaseFilter } from "@/core/library/filter";
-import { formatDay } from "@/i18n/dates";
+import { describeFilter } from "@/i18n/filterText";
 
-import { DateField } from "../forms";
+import { DateRangeFields } from "../library/DateRangeFields";
+import type { FilterProps } from "../library/FilterChips";
 import { Button, MenuRow, Sheet } from "../ui";
 
-const ENDS = ["from", "to"] as const;
-
-interface DateChoiceProps {
-  filter: CaseFilter;
-  onChange(filter: CaseFilter): void;
-}
-
-export function DateChoice({ filter, onChange }: DateChoiceProps): ReactNode {
+export function DateChoice({ filter, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
-  const isBackwards = filter.from && filter.to && filter.to < filter.from;
-  const range = ENDS.flatMap((end) => {
-    const day = filter[end];
-    return day ? t(`library.narrowed.${end}`, { value: formatDay(day) }) : [];
-  });
+  const range = describeFilter(t, filter, ["from", "to"]).map(({ label }) => label);
 
   return (
     <>
@@ -36,15 +25,7 @@ export function DateChoice({ filter, onChange }: DateChoiceProps): ReactNode {
       />
       {open && (
         <Sheet title={t("caseLog.dates")} onClose={close}>
-          {ENDS.map((end) => (
-            <DateField
-              key={end}
-              label={t(`library.${end}`)}
-              error={isBackwards && end === "to" ? t("caseLog.backwards") : undefined}
-              value={filter[end] ?? null}
-              onChange={(day) => onChange({ ...filter, [end]: day ?? undefined })}
-            />
-          ))}
+          <DateRangeFields filter={filter} onChange={onChange} />
           <View className="mt-2">
             <Button label={t("common.done")} onPress={close} />
           </View>

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { dayOf } from "@/core/case/day";
@@ -7,10 +7,11 @@ import type { CaseLog } from "@/core/caseLog/log";
 import { logHtml } from "@/core/caseLog/logHtml";
 import type { CaseFilter } from "@/core/library/filter";
 import { useJob } from "@/hooks/useJob";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { usePrintStyle } from "@/hooks/usePrintStyle";
 import { logWords } from "@/i18n/caseLogWords";
 import { useServices } from "@/stores/services";
-import { showToast } from "@/stores/toast";
+import { showFailure } from "@/stores/toast";
 
 type Format = "csv" | "pdf";
 
@@ -26,8 +27,6 @@ export function useShareLog(log: CaseLog, filter: CaseFilter): LogSharing {
   const { progress, run } = useJob();
   const style = usePrintStyle();
   const [sharing, setSharing] = useState<Format | null>(null);
-  // A double tap lands before the buttons have been drawn as busy.
-  const started = useRef(false);
 
   async function send(format: Format): Promise<void> {
     const name = `caseburrow-case-log-${dayOf(new Date())}.${format}`;
@@ -41,13 +40,10 @@ export function useShareLog(log: CaseLog, filter: CaseFilter): LogSharing {
   }
 
   async function share(format: Format): Promise<void> {
-    if (started.current) return;
-    started.current = true;
     setSharing(format);
-    await send(format).catch(() => showToast({ message: t("caseLog.failed"), failed: true }));
-    started.current = false;
+    await send(format).catch(() => showFailure(t("caseLog.failed")));
     setSharing(null);
   }
 
-  return { sharing, progress, share };
+  return { sharing, progress, share: useOneAtATime(share) };
 }

@@ -53,7 +53,7 @@ export function EditorSection({
 }: ToggleProps & { children?: ReactNode }): ReactNode {
   return (
     <View ref={toggle.controls.sectionRef(toggle.section)} collapsable={false}>
-      <Card className="">
+      <Card className="p-0">
         <Toggle {...toggle} />
         {children ? <View className="gap-3.5 px-4 pb-4">{children}</View> : null}
       </Card>

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useJob } from "@/hooks/useJob";
 import { useNotebook, useNotebookState } from "@/stores/notebook";
 import { useAsk } from "@/stores/questions";
-import { showToast } from "@/stores/toast";
+import { showFailure, showToast } from "@/stores/toast";
 
 import { Button } from "../ui";
 
@@ -25,7 +25,7 @@ export function EmptyHistoryButton(): ReactNode {
     if (!confirmed) return;
     await run(notebook.emptyHistory()).then(
       () => showToast({ message: t("history.empty.done") }),
-      () => showToast({ message: t("common.saveFailed"), failed: true }),
+      () => showFailure(t("common.saveFailed")),
     );
   }
 

@@ -1,14 +1,13 @@
-import { useEffect, type ComponentProps, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import type { ComponentProps, ReactNode } from "react";
+import { View } from "react-native";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { EmptyState } from "../ui";
 
 /** An ending that replaces the screen's body without a toast, so screen readers are told of it. */
 export function AnnouncedState(props: ComponentProps<typeof EmptyState>): ReactNode {
-  const spoken = `${props.title}. ${props.message ?? ""}`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken]);
+  useAnnouncement(`${props.title}. ${props.message ?? ""}`);
   return (
     <View role="alert" className="grow">
       <EmptyState {...props} />

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,9 +33,15 @@ export function ImportFlow<Problem>(props: ImportFlowProps<Problem>): ReactNode 
   const router = useRouter();
   const goBack = useGoBack();
   const { step, progress, start, undo } = useImportRun();
+  const stepsBack = Boolean(onBack) && step.name === "preview";
+  usePreventRemove(stepsBack, () => onBack?.());
 
   const screen = (body: ReactNode, actions?: ReactNode): ReactNode => (
-    <Screen header={<Header closes title={title} />} actions={actions} step={step.name}>
+    <Screen
+      header={<Header closes={!stepsBack} title={title} />}
+      actions={actions}
+      step={step.name}
+    >
       {body}
     </Screen>
   );

@@ -9,7 +9,7 @@ import type { ConflictRule } from "@/core/import/types";
 import { useJob } from "@/hooks/useJob";
 import { summariseImport } from "@/i18n/importCounts";
 import { useNotebook } from "@/stores/notebook";
-import { showToast } from "@/stores/toast";
+import { showFailure, showToast } from "@/stores/toast";
 
 type Step =
   | { name: "preview"; failed?: boolean }
@@ -34,7 +34,7 @@ export function useImportRun(): ImportRun {
   usePreventRemove(progress !== null, () => showToast({ message: t("backup.progress.wait") }));
 
   function fail(backTo: Step): void {
-    showToast({ message: t("common.saveFailed"), failed: true });
+    showFailure(t("common.saveFailed"));
     setStep(backTo);
   }
 

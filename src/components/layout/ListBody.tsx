@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, ReactNode, Ref } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 interface ListBodyProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "onEndReached"> {
   items: readonly Item[];
@@ -30,6 +30,7 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactNode {
       maintainVisibleContentPosition={FOLLOW_DATA}
       drawDistance={250}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       {...rest}
     />
   );

@@ -12,7 +12,8 @@ import { CaseRow } from "../case/CaseRow";
 import { ListBody } from "../layout";
 import { Button, EmptyState, LiveText } from "../ui";
 import { FilterChips, type FilterProps } from "./FilterChips";
-import { MoreFilters, MoreFiltersInForce } from "./MoreFilters";
+import { FiltersInForce } from "./FiltersInForce";
+import { MoreFilters } from "./MoreFilters";
 import { SortButton } from "./SortButton";
 
 export function LibraryList({ filter, onChange }: FilterProps): ReactNode {
@@ -29,7 +30,11 @@ export function LibraryList({ filter, onChange }: FilterProps): ReactNode {
       header={
         <>
           <FilterChips filter={filter} onChange={onChange} />
-          <MoreFiltersInForce filter={filter} onChange={onChange} />
+          <FiltersInForce
+            parts={["tag", "diagnosis", "from", "to"]}
+            filter={filter}
+            onChange={onChange}
+          />
           <View className="-my-2 flex-row flex-wrap items-center gap-x-4">
             <LiveText variant="strong" className="grow">
               {t("common.caseCount", { count: shown.length })}

@@ -4,7 +4,7 @@ import { renamedCases, type RenamedField } from "@/core/library/rename";
 import type { BatchReceipt } from "@/core/notebook/types";
 import { useJob } from "@/hooks/useJob";
 import { useNotebook } from "@/stores/notebook";
-import { showToast } from "@/stores/toast";
+import { showFailure, showToast } from "@/stores/toast";
 
 interface Renamer {
   progress: number | null;
@@ -15,7 +15,7 @@ export function useRename(): Renamer {
   const { t } = useTranslation();
   const notebook = useNotebook();
   const { progress, run } = useJob();
-  const fail = (): void => showToast({ message: t("common.saveFailed"), failed: true });
+  const fail = (): void => showFailure(t("common.saveFailed"));
 
   function undo(receipt: BatchReceipt): void {
     run(receipt.undo()).then(({ leftAlone: count }) => {

@@ -43,7 +43,7 @@ export const ResultRow = memo(function ResultRow(props: ResultRowProps): ReactNo
   }
 
   return (
-    <Card className="">
+    <Card className="p-0">
       <GestureRow label={spokenCase(t, record, score, ...spoken)} onPress={openCase}>
         <View className="gap-1.5 p-3.5">
           <View className="flex-row items-center gap-3">

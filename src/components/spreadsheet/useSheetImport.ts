@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { readBytes } from "@/core/import/fileText";
@@ -7,6 +7,7 @@ import { planSheet, type SheetPlan } from "@/core/spreadsheet/planSheet";
 import { readSheet, remap, type Sheet } from "@/core/spreadsheet/readSheet";
 import { runInSlices } from "@/core/work/job";
 import { useJob } from "@/hooks/useJob";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { columnLabel, describeSheetRefusal } from "@/i18n/sheetProblem";
 import { useNotebook } from "@/stores/notebook";
 import { useServices } from "@/stores/services";
@@ -37,12 +38,8 @@ export function useSheetImport(): SheetImport {
   const [refusal, setRefusal] = useState<SheetImport["refusal"]>();
   const [opened, setOpened] = useState<OpenedFile>();
   const [plan, setPlan] = useState<SheetPlan>();
-  // The picker throws if a double tap opens it twice.
-  const picking = useRef(false);
 
   async function chooseFile(): Promise<void> {
-    if (picking.current) return;
-    picking.current = true;
     try {
       const file = await files.pick();
       if (!file) return;
@@ -51,8 +48,6 @@ export function useSheetImport(): SheetImport {
       setOpened({ name: file.name, sheet, mapping: sheet.mapping });
     } catch (error) {
       setRefusal(describeSheetRefusal(t, error));
-    } finally {
-      picking.current = false;
     }
   }
 
@@ -70,5 +65,14 @@ export function useSheetImport(): SheetImport {
   }
 
   const stepBack = (): void => (plan ? setPlan(undefined) : setOpened(undefined));
-  return { refusal, opened, plan, progress, chooseFile, changeMapping, preview, stepBack };
+  return {
+    refusal,
+    opened,
+    plan,
+    progress,
+    chooseFile: useOneAtATime(chooseFile),
+    changeMapping,
+    preview,
+    stepBack,
+  };
 }

@@ -32,6 +32,7 @@ export function GroupDialog({
   const [typed, setTyped] = useState({ chips: [...terms], text: "" });
   const [triedToSave, setTriedToSave] = useState(false);
   const checked = checkTerms([...typed.chips, ...splitChips(typed.text)]);
+  const changed = typed.text !== "" || typed.chips.join() !== terms.join();
   const problem = triedToSave && !checked.ok ? checked.problems[0] : undefined;
 
   function save(): void {
@@ -55,7 +56,7 @@ export function GroupDialog({
     <Dialog
       title={t(id ? "synonyms.edit" : "synonyms.add")}
       message={t("synonyms.hint")}
-      onClose={onClose}
+      onClose={changed ? () => setRefusal(t("synonyms.unsaved")) : onClose}
     >
       <ChipsField
         label={t("synonyms.terms")}

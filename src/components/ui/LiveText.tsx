@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
+import type { ReactNode } from "react";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { Text, type TextProps } from "./Text";
 
@@ -8,14 +9,8 @@ interface LiveTextProps extends TextProps {
   role?: "status" | "alert";
 }
 
-/** Text that a screen reader speaks when it appears or changes. A phone needs telling. */
+/** Text that a screen reader speaks when it appears or changes. */
 export function LiveText({ role = "status", ...rest }: LiveTextProps): ReactNode {
-  const message = rest.children;
-  useEffect(() => {
-    // Unless it is queued, VoiceOver's own speech after a tap cuts it off.
-    if (Platform.OS === "ios") {
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-    } else AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(rest.children);
   return <Text role={role} {...rest} />;
 }

@@ -99,9 +99,8 @@ function problemOf(issue: z.core.$ZodIssue): CaseProblem {
 }
 
 /**
- * The case rules, for the editor, imports and stored records alike. Missing fields get their
- * blank value and unknown keys are dropped. Stored records pass no `latestDay`: a clock that
- * moves back must not turn a saved case into a damaged one.
+ * The case rules, for the editor and imports alike. Missing fields get their blank value and
+ * unknown keys are dropped.
  */
 export function checkContent(input: object, latestDay?: Day): Checked<CaseContent, CaseProblem> {
   const result = content.safeParse(input);

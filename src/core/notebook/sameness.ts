@@ -2,26 +2,26 @@ import { blankContent, type Case, type CaseContent, type CaseField } from "../ca
 
 const FIELDS = Object.keys(blankContent()) as CaseField[];
 
-function fieldText(content: CaseContent, field: CaseField): string {
+function fieldJson(content: CaseContent, field: CaseField): string {
   if (field !== "diagnostics") return JSON.stringify(content[field]);
   return JSON.stringify(content.diagnostics.map((test) => [test.name, test.result]));
 }
 
-function differs(a: CaseContent, b: CaseContent, field: CaseField): boolean {
-  return a[field] !== b[field] && fieldText(a, field) !== fieldText(b, field);
+function differIn(a: CaseContent, b: CaseContent, field: CaseField): boolean {
+  return a[field] !== b[field] && fieldJson(a, field) !== fieldJson(b, field);
 }
 
 /** What a case says, without its ids and timestamps. */
 export function contentText(content: CaseContent): string {
-  return FIELDS.map((field) => fieldText(content, field)).join();
+  return FIELDS.map((field) => fieldJson(content, field)).join();
 }
 
 export function differingFields(a: CaseContent, b: CaseContent): CaseField[] {
-  return FIELDS.filter((field) => differs(a, b, field));
+  return FIELDS.filter((field) => differIn(a, b, field));
 }
 
 export function sameContent(a: CaseContent, b: CaseContent): boolean {
-  return !FIELDS.some((field) => differs(a, b, field));
+  return !FIELDS.some((field) => differIn(a, b, field));
 }
 
 /** A rename keeps `updatedAt`, so that alone does not tell two versions apart. */

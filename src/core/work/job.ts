@@ -21,9 +21,11 @@ export function runAtOnce<Result>(job: Job<Result>): Result {
 export async function runInSlices<Result>(
   job: Job<Result>,
   onProgress?: (progress: number) => void,
+  signal?: AbortSignal,
 ): Promise<Result> {
   for (;;) {
     await new Promise((resume) => setTimeout(resume, 0));
+    if (signal?.aborted) throw new Error("The job is no longer wanted");
     const deadline = Date.now() + SLICE_MS;
     let step = job.next();
     while (!step.done && Date.now() < deadline) step = job.next();

@@ -4,7 +4,6 @@ export const caseLog = {
   allDates: "All dates",
   undated_one: "{{count, number}} case has no date seen, so it is left out",
   undated_other: "{{count, number}} cases have no date seen, so they are left out",
-  backwards: "This is before the first date",
   columns: "Columns",
   allColumns: "Choose all",
   usualColumns: "Reset",

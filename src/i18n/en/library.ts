@@ -8,6 +8,7 @@ export const library = {
   filter: "Filter",
   from: "Seen from",
   to: "Seen until",
+  backwards: "This is before the first date",
   show_one: "Show {{count, number}} case",
   show_other: "Show {{count, number}} cases",
   narrowed: {

@@ -9,6 +9,7 @@ export const synonyms = {
   delete: "Delete group",
   deleted: "Group deleted",
   saved: "Group saved",
+  unsaved: "These terms are not saved. Choose Save or Cancel.",
   terms: "Terms",
   hint: "Words or phrases that mean the same in your notes, such as your practice's shorthand.",
   none: { title: "No groups here", message: "Add a group of your own, and search will use it." },
