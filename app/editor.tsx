@@ -7,7 +7,6 @@ import { DraftInTheWay } from "@/components/editor/DraftInTheWay";
 import { dayOf } from "@/core/case/day";
 import { editCase, editDraft, editNewCase, type Editing } from "@/core/case/editing";
 import { SECTIONS } from "@/core/case/sections";
-import type { Draft } from "@/core/notebook/types";
 import { useCase, useNotebook } from "@/stores/notebook";
 
 type Params = { id?: string; section?: string; after?: string; resume?: string };
@@ -21,11 +20,9 @@ export default function Editor(): ReactNode {
 
   const fresh = (): Editing =>
     record ? editCase(record) : editNewCase(dayOf(new Date()), previous);
-  const resumed = (kept: Draft): Editing =>
-    editDraft(kept, kept.caseId === null ? undefined : notebook.getCase(kept.caseId));
 
   const [editing, setEditing] = useState(() =>
-    draft ? (resume ? resumed(draft) : null) : fresh(),
+    draft ? (resume ? editDraft(draft, notebook) : null) : fresh(),
   );
 
   if (id && !record) return <MissingScreen what="case" />;
@@ -42,7 +39,7 @@ export default function Editor(): ReactNode {
     draft && (
       <DraftInTheWay
         draft={draft}
-        onResume={() => setEditing(resumed(draft))}
+        onResume={() => setEditing(editDraft(draft, notebook))}
         onDiscarded={() => setEditing(fresh())}
       />
     )

@@ -1,4 +1,4 @@
-import type { Draft } from "../notebook/types";
+import type { Draft, Notebook } from "../notebook/types";
 import { blankContent, type Case } from "./case";
 import type { Day } from "./day";
 import { contentOf, formOf, type CaseForm } from "./form";
@@ -25,10 +25,13 @@ export function editNewCase(today: Day, previous?: Case): Editing {
   return { caseId: null, form, untouched: form };
 }
 
-export function editDraft({ caseId, values, savedAt }: Draft, record: Case | undefined): Editing {
+export function editDraft({ caseId, values, savedAt }: Draft, notebook: Notebook): Editing {
+  const record = caseId === null ? undefined : notebook.getCase(caseId);
   const editing = { caseId, form: values, untouched: formOf(record ?? blankContent()) };
-  if (caseId !== null && !record) return { ...editing, caveat: "gone" };
-  return record && record.updatedAt > savedAt ? { ...editing, caveat: "changed" } : editing;
+  if (!record) return caseId === null ? editing : { ...editing, caveat: "gone" };
+  // A rename or an import replaces a case without giving it the present time.
+  const changed = notebook.versionsOf(record.id).some(({ keptAt }) => keptAt > savedAt);
+  return changed || record.updatedAt > savedAt ? { ...editing, caveat: "changed" } : editing;
 }
 
 /** Stray spaces and blank test rows are no change, since saving would drop them. */

@@ -11,7 +11,8 @@ export function nameProblem(field: RenamedField, name: string): CaseProblem | un
 
 /**
  * The cases that change when a species or tag is renamed. A name already in use merges with it,
- * under the spelling given. They keep their `updatedAt`, so tidying does not flood Recent cases.
+ * under the spelling given. Each moves on by a millisecond: enough to be the newer in an import,
+ * and too little to flood Recent cases.
  */
 export function renamedCases(
   cases: readonly Case[],
@@ -21,15 +22,19 @@ export function renamedCases(
 ): Case[] {
   const keys = [keyOf(from), keyOf(to)];
   const changes = (name: string): boolean => name !== to && keys.includes(keyOf(name));
+  const touched = (record: Case): Case => ({
+    ...record,
+    updatedAt: new Date(Date.parse(record.updatedAt) + 1).toISOString(),
+  });
   if (field === "species") {
     return cases
       .filter((record) => changes(record.species))
-      .map((record) => ({ ...record, species: to, speciesKey: keyOf(to) }));
+      .map((record) => ({ ...touched(record), species: to, speciesKey: keyOf(to) }));
   }
   return cases
     .filter((record) => record.tags.some(changes))
     .map((record) => ({
-      ...record,
+      ...touched(record),
       tags: uniqueChips(record.tags.map((tag) => (changes(tag) ? to : tag))),
     }));
 }

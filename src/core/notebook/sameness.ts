@@ -24,7 +24,7 @@ export function sameContent(a: CaseContent, b: CaseContent): boolean {
   return !FIELDS.some((field) => differIn(a, b, field));
 }
 
-/** A rename keeps `updatedAt`, so that alone does not tell two versions apart. */
+/** A backup edited by hand keeps its `updatedAt`, so that alone does not tell versions apart. */
 export function sameVersion(a: Case | undefined, b: Case | undefined): boolean {
   return a === b || (!!a && !!b && a.updatedAt === b.updatedAt && sameContent(a, b));
 }

@@ -1,8 +1,25 @@
 import { animalOf } from "@/core/case/animal";
-import { differs, editCase, editNewCase, latestDayFor } from "@/core/case/editing";
+import { differs, editCase, editDraft, editNewCase, latestDayFor } from "@/core/case/editing";
 import { checkForm } from "@/core/case/form";
+import { renamedCases } from "@/core/library/rename";
+import { openNotebook } from "@/core/notebook/notebook";
+import { runAtOnce } from "@/core/work/job";
 
 import { makeCase } from "../../support/cases";
+import { storeWithCases } from "../../support/memoryStore";
+
+test("a draft says when a rename has changed its case since", () => {
+  const record = makeCase({ species: "Canine" });
+  const notebook = openNotebook(storeWithCases([record]), () => new Date("2026-06-02"));
+  const draft = {
+    caseId: record.id,
+    values: editCase(record).form,
+    savedAt: "2026-06-01T00:00:00.000Z",
+  };
+  expect(editDraft(draft, notebook).caveat).toBeUndefined();
+  runAtOnce(notebook.applyBatch({ cases: renamedCases([record], "species", "Canine", "Dog") }));
+  expect(editDraft(draft, notebook).caveat).toBe("changed");
+});
 
 test("a saved date that has become tomorrow does not block an edit, but a later one does", () => {
   const editing = editCase(makeCase({ dateSeen: "2027-01-08" }));

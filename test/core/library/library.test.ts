@@ -53,10 +53,14 @@ test("completion goes by the start of a word, and skips what is already there", 
   ]);
 });
 
-test("renaming touches only the cases that need it, and not their dates", () => {
-  const cases = [makeCase({ species: "canine" }), makeCase({ species: "Dog" }), makeCase()];
+test("renaming touches only the cases that need it, and makes them only just newer", () => {
+  const cases = [
+    makeCase({ species: "canine", updatedAt: "2026-05-01T00:00:00.000Z" }),
+    makeCase({ species: "Dog" }),
+    makeCase(),
+  ];
   expect(renamedCases(cases, "species", "Canine", "Dog")).toEqual([
-    { ...cases[0], species: "Dog", speciesKey: "dog" },
+    { ...cases[0], species: "Dog", speciesKey: "dog", updatedAt: "2026-05-01T00:00:00.001Z" },
   ]);
 });
 
