@@ -6,13 +6,14 @@ import { MissingScreen } from "@/components/app/MissingScreen";
 import { Header, Screen } from "@/components/layout";
 import { IndexProgress } from "@/components/search/IndexProgress";
 import { SearchScreen } from "@/components/search/SearchScreen";
+import { useBackWhenGone } from "@/hooks/useBackWhenGone";
 import { useCase } from "@/stores/notebook";
 import { useSearchState } from "@/stores/search";
 
 export default function Search(): ReactNode {
   const { t } = useTranslation();
   const { similarTo } = useLocalSearchParams<{ similarTo?: string }>();
-  const source = useCase(similarTo);
+  const source = useBackWhenGone(useCase(similarTo));
   const index = useSearchState((state) => state.current);
 
   // Which findings are distinctive depends on the whole notebook, so the terms wait for the index.

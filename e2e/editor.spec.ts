@@ -178,3 +178,12 @@ for (const [timezoneId, today] of [
     });
   });
 }
+
+test("a date in the future is refused", async ({ app, page }) => {
+  await app.open("/editor");
+  await app.field("Title").fill("Not yet");
+  await app.tap(/^Date seen/);
+  await page.locator("input[type=date]").fill("2999-01-01");
+  await app.tap("Save");
+  await expect(app.text("Date seen can't be in the future")).toBeVisible();
+});

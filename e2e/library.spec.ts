@@ -130,3 +130,24 @@ test("a link to a missing case or page ends on a proper screen", async ({ app, p
   await app.tap("Go to Home");
   await expect(app.text("3 cases on this device")).toBeVisible();
 });
+
+test("a question goes away with the screen that asked it", async ({ app, page }) => {
+  await app.open("/library", { cases });
+  await app.tap(/^abscess/);
+  await app.tap("More actions");
+  await app.tap("Delete");
+  await expect(app.dialog("Delete this case?")).toBeVisible();
+  await page.goBack();
+  await expect(app.dialog("Delete this case?")).toHaveCount(0);
+  await expect(app.text("3 cases")).toBeVisible();
+});
+
+test("deleting a case from Compare returns to the results", async ({ app }) => {
+  await app.open(`/search?similarTo=${cases[1].id}`, { cases });
+  await app.tap("Compare with Case 9");
+  await app.tap("Case 9 Dog");
+  await app.tap("More actions");
+  await app.tap("Delete");
+  await app.button("Delete", app.dialog("Delete this case?")).click();
+  await expect(app.heading("No matching cases")).toBeVisible();
+});

@@ -11,10 +11,9 @@ export function BrowserDatePicker(props: DatePickerProps): ReactNode {
       autoFocus
       aria-label={label}
       defaultValue={value}
-      // Without a minimum, a half-typed year would count as a pick.
-      min="1900-01-01"
       max={latest}
-      onChange={({ target }) => target.validity.valid && onPick(target.value)}
+      // A half-typed year is no pick. A day typed past the maximum is, so that the form refuses it.
+      onChange={({ target }) => /^[1-9]\d{3}-/.test(target.value) && onPick(target.value)}
       onKeyDown={({ key, currentTarget: input }) => {
         if (key !== "Enter" || !input.reportValidity()) return;
         onPick(input.value);

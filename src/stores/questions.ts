@@ -59,3 +59,8 @@ export function useAsk(): Ask {
 export function useOpenQuestion(): OpenQuestion | null {
   return useStore(useProvided(QuestionContext), (state) => state.open);
 }
+
+export function useWithdrawQuestion(): () => void {
+  const store = useProvided(QuestionContext);
+  return () => store.getState().open?.reply(undefined);
+}

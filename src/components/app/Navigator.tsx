@@ -4,6 +4,7 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { useWrite } from "@/hooks/useWrite";
 import { useNotebook } from "@/stores/notebook";
+import { useWithdrawQuestion } from "@/stores/questions";
 import { usePalette } from "@/theme";
 
 import { NoticeScreen } from "./NoticeScreen";
@@ -17,6 +18,7 @@ const scoped = ({ children }: { children: ReactNode }): ReactElement => (
 export function Navigator(): ReactNode {
   const notebook = useNotebook();
   const write = useWrite();
+  const withdrawQuestion = useWithdrawQuestion();
   const { background } = usePalette();
   const reducedMotion = useReducedMotion();
   // Held here too, so that a full store can't keep anyone on the notice.
@@ -31,6 +33,8 @@ export function Navigator(): ReactNode {
   return (
     <Stack
       screenLayout={scoped}
+      // A link or a browser's back button can take away the screen that a question is about.
+      screenListeners={{ focus: withdrawQuestion }}
       screenOptions={{
         headerShown: false,
         animation: reducedMotion ? "none" : "default",

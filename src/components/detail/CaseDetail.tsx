@@ -19,14 +19,13 @@ import { useCaseActions } from "./useCaseActions";
 interface CaseDetailProps {
   record: Case;
   justCreated: boolean;
-  onDeleted(): void;
 }
 
-export function CaseDetail({ record, justCreated, onDeleted }: CaseDetailProps): ReactNode {
+export function CaseDetail({ record, justCreated }: CaseDetailProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const open = useOpen();
-  const { changeStatus, showMenu } = useCaseActions(record, onDeleted);
+  const { changeStatus, showMenu } = useCaseActions(record);
   const { id } = record;
 
   const menu = <IconButton icon={EllipsisVertical} label={t("detail.more")} onPress={showMenu} />;

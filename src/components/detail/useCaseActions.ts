@@ -17,7 +17,7 @@ interface CaseActions {
   showMenu(): Promise<void>;
 }
 
-export function useCaseActions(record: Case, onDeleted: () => void): CaseActions {
+export function useCaseActions(record: Case): CaseActions {
   const { t } = useTranslation();
   const notebook = useNotebook();
   const ask = useAsk();
@@ -54,7 +54,6 @@ export function useCaseActions(record: Case, onDeleted: () => void): CaseActions
         message: t("detail.deleted"),
         action: { label: t("common.undo"), onPress: undo },
       });
-      onDeleted();
     });
   }
 

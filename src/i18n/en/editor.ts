@@ -5,7 +5,7 @@ export const editor = {
   usedBefore: "Used before",
   use: "Use {{value}}",
   saved: "Case saved",
-  chipHint: "Type, then Return",
+  chipHint: "Comma or Return adds one",
   ageHint: "8 y, 14 weeks…",
   test: {
     name: "Test {{number}} name",
