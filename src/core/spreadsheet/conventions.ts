@@ -18,28 +18,36 @@ export interface Conventions {
 
 const BARE_NUMBER = /\d$/;
 
-export function* findConventions(table: Table, mapping: Mapping): Job<Conventions> {
-  const columnsFor = (target: Target): Column[] =>
-    table.columns.filter((column) => mapping.targets[column.index] === target);
-  const cellIn = (row: Row, column: Column): string => row.cells[column.index] ?? "";
+const cellsOf =
+  (column: Column | undefined) =>
+  (row: Row): string =>
+    (column && row.cells[column.index]) ?? "";
 
+export function* findConventions(table: Table, mapping: Mapping): Job<Conventions> {
+  const columnFor = (target: Target): Column | undefined =>
+    table.columns.find((column) => mapping.targets[column.index] === target);
+
+  const dateIn = cellsOf(columnFor("dateSeen"));
   const readingDates = survey(
     table.rows,
-    { ways: DATE_ORDERS, columns: columnsFor("dateSeen"), textIn: cellIn, read: readDay },
+    { ways: DATE_ORDERS, cellIn: dateIn, textIn: dateIn, read: readDay },
     (shown) => mapping.dateOrder ?? shown,
   );
   const dates = yield* stage(readingDates, 0, 0.6);
 
   let assumedUnit: WeightUnit | undefined;
-  const columns = columnsFor("weightKg");
-  const headingUnits = new Map(columns.map((column) => [column, unitIn(column.heading)]));
-  const unitColumn = table.columns.find(
-    ({ heading, samples }) => holdsWeightUnits(heading) && samples.every(unitIn),
+  const weightColumn = columnFor("weightKg");
+  const weightIn = cellsOf(weightColumn);
+  const headingUnit = unitIn(weightColumn?.heading ?? "");
+  const unitBeside = cellsOf(
+    table.columns.find(
+      ({ heading, samples }) => holdsWeightUnits(heading) && samples.every(unitIn),
+    ),
   );
-  function withUnit(row: Row, column: Column): string {
-    const cell = cellIn(row, column).normalize("NFKC");
+  function withUnit(row: Row): string {
+    const cell = weightIn(row).normalize("NFKC");
     if (!BARE_NUMBER.test(cell)) return cell;
-    const stated = (unitColumn && cellIn(row, unitColumn)) || headingUnits.get(column);
+    const stated = unitBeside(row) || headingUnit;
     return `${cell} ${stated ?? (assumedUnit = mapping.weightUnit ?? "kg")}`;
   }
   // 1.250 is taken as written, except in the semicolon files that decimal-comma countries save.
@@ -47,7 +55,7 @@ export function* findConventions(table: Table, mapping: Mapping): Job<Convention
     table.delimiter === ";" || doubtful.some((text) => text.includes(",")) ? undefined : "point";
   const readingWeights = survey(
     table.rows,
-    { ways: DECIMAL_MARKS, columns, textIn: withUnit, read: readKg },
+    { ways: DECIMAL_MARKS, cellIn: weightIn, textIn: withUnit, read: readKg },
     (shown, doubtful) => mapping.decimalMark ?? shown ?? byDefault(doubtful),
   );
   const weights = yield* stage(readingWeights, 0.6, 1);

@@ -1,4 +1,4 @@
-import { DATE_ORDERS, readDay } from "./cells/dates";
+import { isDate } from "./cells/dates";
 import { matchHeading } from "./headings";
 import type { Row } from "./rows";
 
@@ -10,9 +10,7 @@ const CONVINCING = 4;
 const filledCount = (row: Row): number => row.cells.filter(Boolean).length;
 
 const holdsValues = (row: Row): boolean =>
-  row.cells.some(
-    (cell) => /^\d[\d.,]*$/.test(cell) || DATE_ORDERS.some((order) => readDay(cell, order)),
-  );
+  row.cells.some((cell) => /^\d[\d.,]*$/.test(cell) || isDate(cell));
 
 /** How much a row reads like headings: 2 for each field that it names, and 1 for each it hints at. */
 export function headerScore(row: Row): number {

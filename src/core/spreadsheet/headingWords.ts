@@ -55,4 +55,5 @@ export const WHOLE_HEADING_ONLY = `case, subject, name, patient, pet, pt, animal
   mass, kg, lb, sp, cc, cs, ce, dd, condition, surgery, objective, progress, admitted, details`;
 
 export const COMMON_SPECIES = `dog, cat, horse, cow, cattle, sheep, goat, pig, rabbit, bird, canine,
-  feline, equine, bovine, ovine, caprine, porcine, avian`;
+  feline, equine, bovine, ovine, caprine, porcine, avian, k9, fel, donkey, alpaca, llama, guinea pig, ferret,
+  hamster, rat, chicken, reptile, tortoise, snake, lizard`;

@@ -1,8 +1,8 @@
 import type { CaseField } from "../case/case";
 import { readSex } from "./cells/choices";
-import { DATE_ORDERS, readDay, type DateOrder } from "./cells/dates";
+import { isDate, type DateOrder } from "./cells/dates";
 import type { DecimalMark, WeightUnit } from "./cells/weights";
-import { isCommonSpecies, matchHeading } from "./headings";
+import { headingKey, isCommonSpecies, matchHeading } from "./headings";
 import type { Column } from "./table";
 
 /** Where a column goes: a field, a labelled line in History, or nowhere. */
@@ -30,6 +30,14 @@ export const SINGLE_FIELDS: readonly Target[] = [
   "weightKg",
 ];
 
+/** A letter alone could mean anything, so these count only when all four are there. */
+const SOAP: ReadonlyMap<string, CaseField> = new Map([
+  ["s", "history"],
+  ["o", "examFindings"],
+  ["a", "diagnoses"],
+  ["p", "treatmentPlan"],
+]);
+
 const REFERENCE_NUMBER = /^\D{0,4}\d[\d\W]*$/;
 
 /** Best heading first, so that the result does not depend on the order of the columns. */
@@ -39,8 +47,6 @@ export function byHeadingRank(columns: readonly Column[]): Column[] {
     .sort((a, b) => a.rank - b.rank || a.column.index - b.column.index)
     .map(({ column }) => column);
 }
-
-const isDate = (cell: string): boolean => DATE_ORDERS.some((order) => readDay(cell, order));
 
 function fieldByValues({ heading, samples }: Column): CaseField | undefined {
   if (samples.filter(isCommonSpecies).length > samples.length / 2) return "species";
@@ -67,8 +73,10 @@ function guessField(column: Column, taken: ReadonlySet<Target>): CaseField | und
 export function guessMapping(columns: readonly Column[]): Mapping {
   const targets: Record<number, Target> = {};
   const taken = new Set<Target>();
+  const keys = columns.map(({ heading }) => headingKey(heading));
+  const isSoap = [...SOAP.keys()].every((letter) => keys.includes(letter));
   for (const column of byHeadingRank(columns)) {
-    const field = guessField(column, taken);
+    const field = (isSoap && SOAP.get(headingKey(column.heading))) || guessField(column, taken);
     const target = field && !taken.has(field) ? field : "labelled";
     if (SINGLE_FIELDS.includes(target)) taken.add(target);
     targets[column.index] = target;

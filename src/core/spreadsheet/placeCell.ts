@@ -2,10 +2,11 @@ import type { CaseContent, CaseField } from "../case/case";
 import { uniqueChips } from "../case/chips";
 import type { Day } from "../case/day";
 import { fits, LIMITS } from "../case/limits";
-import { readSex, readStatus, withNeutering } from "./cells/choices";
+import { readSex, readStatus } from "./cells/choices";
 import { readChips, readTests, type TestEntry } from "./cells/lists";
+import { isPlaceholder } from "./cells/text";
 import type { Conventions } from "./conventions";
-import { holdsNeutering, holdsResults, listsTests } from "./headings";
+import { holdsResults, listsTests } from "./headings";
 import type { Row } from "./rows";
 import type { Column } from "./table";
 
@@ -23,8 +24,12 @@ const within = (text: string, limit: number): string | undefined =>
 function testPlacer({ heading }: Column): Placer {
   const isList = !heading || listsTests(heading);
   const isResult = holdsResults(heading);
-  function withCell(tests: TestEntry[], cell: string): TestEntry[] {
-    if (isList) return tests.concat(readTests(cell));
+  function withCell(tests: TestEntry[], cell: string): TestEntry[] | undefined {
+    if (isList) {
+      const listed = readTests(cell);
+      return listed && tests.concat(listed);
+    }
+    if (isPlaceholder(cell)) return undefined;
     const only = tests.length === 1 ? tests[0] : undefined;
     if (isResult && only && !only.result) return [{ name: only.name, result: cell }];
     return tests.concat({ name: heading, result: cell });
@@ -33,7 +38,7 @@ function testPlacer({ heading }: Column): Placer {
     test.name.trim() !== "" && fits(test.name, LIMITS.text) && fits(test.result, LIMITS.text);
   return (cell, _row, sofar) => {
     const tests = withCell(sofar.diagnostics, cell);
-    return tests.length <= LIMITS.tests && tests.every(testFits) ? tests : undefined;
+    return tests && tests.length <= LIMITS.tests && tests.every(testFits) ? tests : undefined;
   };
 }
 
@@ -42,7 +47,6 @@ const chipFits = (chip: string): boolean => chip.trim() !== "" && fits(chip, LIM
 export function placerFor(
   field: CaseField,
   column: Column,
-  columns: readonly Column[],
   { dates, weights }: Conventions,
   latestDay: Day,
 ): Placer {
@@ -51,18 +55,16 @@ export function placerFor(
       return (cell) => within(cell, LIMITS.title);
     case "status":
       return readStatus;
-    case "sex": {
-      const neutering = columns.find(({ heading }) => holdsNeutering(heading));
-      return (cell, row) => withNeutering(readSex(cell), neutering && row.cells[neutering.index]);
-    }
+    case "sex":
+      return readSex;
     case "dateSeen":
       return (_cell, row) => {
-        const day = dates.valueIn(row, column);
+        const day = dates.valueIn(row);
         return day && day <= latestDay ? day : undefined;
       };
     case "weightKg":
       return (_cell, row) => {
-        const kg = weights.valueIn(row, column);
+        const kg = weights.valueIn(row);
         return kg !== undefined && kg <= LIMITS.weightKg ? kg : undefined;
       };
     case "age": {
@@ -75,11 +77,15 @@ export function placerFor(
     case "symptoms":
     case "diagnoses":
     case "differentials":
-    case "tags":
+    case "tags": {
+      const style = { keepsCommas: column.hasItemBreaks, joinsQualifiers: field !== "tags" };
       return (cell, _row, sofar) => {
-        const chips = uniqueChips(sofar[field].concat(readChips(cell)));
+        const listed = readChips(cell, style);
+        if (!listed) return undefined;
+        const chips = uniqueChips(sofar[field].concat(listed));
         return chips.length <= LIMITS.chips && chips.every(chipFits) ? chips : undefined;
       };
+    }
     default: {
       const label = column.heading && `${column.heading}: `;
       return (cell, _row, sofar) =>

@@ -1,7 +1,10 @@
 import { blankContent, type CaseField } from "../case/case";
 import type { Day } from "../case/day";
+import { withNeutering } from "./cells/choices";
+import { pairReader } from "./cells/pairs";
 import type { Conventions } from "./conventions";
-import { byHeadingRank, SINGLE_FIELDS, type Mapping } from "./mapping";
+import { holdsNeutering } from "./headings";
+import { byHeadingRank, type Mapping } from "./mapping";
 import { placerFor, type Gathered } from "./placeCell";
 import type { Row } from "./rows";
 import type { Column } from "./table";
@@ -26,23 +29,23 @@ type RowReader = (row: Row) => { content: Gathered; misfits: Misfit[] };
 export function rowReader(columns: readonly Column[], context: RowContext): RowReader {
   const { mapping, conventions, latestDay, labelOf } = context;
   const kept = columns.filter((column) => mapping.targets[column.index] !== "leftOut");
-  const sources = byHeadingRank(columns).flatMap((column) => {
-    const target = mapping.targets[column.index] ?? "labelled";
-    if (target === "leftOut") return [];
+  const neutering = kept.find(({ heading }) => holdsNeutering(heading));
+  const targets = Object.values(mapping.targets);
+  const sources = byHeadingRank(kept).map((column) => {
+    const field = mapping.targets[column.index] ?? "labelled";
     const into =
-      target === "labelled"
+      field === "labelled" || field === "leftOut"
         ? undefined
         : {
-            field: target,
-            isSingle: SINGLE_FIELDS.includes(target),
-            place: placerFor(target, column, kept, conventions, latestDay),
+            field,
+            readPair: pairReader(column.heading, field, targets),
+            place: placerFor(field, column, conventions, latestDay),
           };
     return { index: column.index, label: labelOf(column), into };
   });
 
   return (row) => {
     const content: Gathered = blankContent();
-    const placed: CaseField[] = [];
     const cells: string[] = [];
     const lines: string[] = [];
     const misfits: Misfit[] = [];
@@ -52,11 +55,11 @@ export function rowReader(columns: readonly Column[], context: RowContext): RowR
       const cell = row.cells[index];
       if (!cell) return;
       cells.push(cell);
-      const isFree = into && !(into.isSingle && placed.includes(into.field));
-      const value = isFree ? into.place(cell, row, content) : undefined;
+      const pair = into?.readPair?.(cell);
+      if (pair) return void Object.assign(content, pair);
+      const value = into?.place(cell, row, content);
       if (into && value !== undefined) {
         (content as Record<CaseField, unknown>)[into.field] = value;
-        placed.push(into.field);
         return;
       }
       const line = `${label}: ${cell}`;
@@ -65,6 +68,7 @@ export function rowReader(columns: readonly Column[], context: RowContext): RowR
       if (into?.field === "title") longTitle = cell;
     });
 
+    if (neutering) content.sex = withNeutering(content.sex, row.cells[neutering.index]);
     content.title ||= makeTitle(content, longTitle, cells);
     if (lines.length > 0) {
       content.history = (content.history ? `${content.history}\n\n` : "") + lines.join("\n");

@@ -50,10 +50,10 @@ export function* rowIds(table: Table, guess: Mapping, conventions: Conventions):
     sources.forEach(({ column, name, findings, readKeyword }) => {
       const cell = row.cells[column.index];
       if (!cell) return;
-      const meaning = String(findings?.valueIn(row, column) ?? readKeyword?.(cell) ?? cell);
+      const meaning = String(findings?.valueIn(row) ?? readKeyword?.(cell) ?? cell);
       const unsettled =
         meaning !== cell &&
-        findings?.readsTwoWays(row, column) &&
+        findings?.readsTwoWays(row) &&
         readings.map((parts) => parts.concat(`${name}=${cell}`));
       readings.forEach((parts) => parts.push(`${name}=${meaning}`));
       if (unsettled) readings.push(...unsettled);

@@ -1,5 +1,6 @@
 import { stage, type Job } from "../work/job";
 import { eachInSteps } from "../work/steps";
+import { hasItemBreak } from "./cells/items";
 import { findDialect } from "./dialect";
 import { findStart } from "./header";
 import { holdsUnits, nonCaseKind, type NonCase } from "./nonCases";
@@ -12,6 +13,8 @@ export interface Column {
   heading: string;
   /** Its first few different values. */
   samples: string[];
+  /** Whether any of its cells has a semicolon or line break between items. */
+  hasItemBreaks: boolean;
 }
 
 export interface Table {
@@ -28,7 +31,8 @@ export interface Table {
 
 const SAMPLES = 5;
 
-function withUnit(heading: string, unit = ""): string {
+function headingOf(cell = "", unit = ""): string {
+  const heading = cell.replace(/\s+/g, " ").replace(/ ?:$/, "");
   const bare = unit.replace(/^[([]|[)\]]$|^-+$/g, "");
   return bare && !heading.endsWith(`(${bare})`) ? `${heading} (${bare})` : heading;
 }
@@ -51,25 +55,31 @@ export function* readTable(file: string): Job<Table> {
     rows: [],
     nonCases: [],
   };
-  const samplesByColumn: string[][] = [];
-  function sample(cell: string, index: number): void {
-    const samples = (samplesByColumn[index] ??= []);
-    if (samples.length < SAMPLES && cell && !samples.includes(cell)) samples.push(cell);
+  const columns: Column[] = [];
+  function noteCell(cell: string, index: number): void {
+    if (!cell) return;
+    const column = (columns[index] ??= {
+      index,
+      heading: headingOf(header[index], units[index]),
+      samples: [],
+      hasItemBreaks: false,
+    });
+    if (column.samples.length < SAMPLES && !column.samples.includes(cell))
+      column.samples.push(cell);
+    column.hasItemBreaks ||= hasItemBreak(cell);
   }
+  const isWide = (header.length || (all[0]?.cells.length ?? 0)) > 1;
   const sorting = eachInSteps(all, (row) => {
-    const kind = nonCaseKind(row, header);
+    const kind = nonCaseKind(row, header, isWide);
     if (kind) table.nonCases.push({ row, kind });
     else {
       table.rows.push(row);
-      row.cells.forEach(sample);
+      row.cells.forEach(noteCell);
     }
   });
   yield* stage(sorting, 0.9, 1);
   if (table.rows.length === 0) throw new SheetRefusal("noRows");
 
-  table.columns = samplesByColumn.flatMap((samples, index) => {
-    const heading = (header[index] ?? "").replace(/\s+/g, " ").replace(/ ?:$/, "");
-    return samples.length > 0 ? { index, heading: withUnit(heading, units[index]), samples } : [];
-  });
+  table.columns = columns.filter(Boolean);
   return table;
 }

@@ -1,10 +1,11 @@
 import { shorten } from "../case/limits";
+import { isPlaceholder } from "./cells/text";
 import type { Gathered } from "./placeCell";
 
 const LONGEST = 70;
 /** A shorter first sentence, such as "BAR.", says too little alone. */
 const FIRST_SENTENCE = /^.{14,}?(?=[.!?](?:\s|$))|^.+/;
-const SAYS_NOTHING = /^(?:[\s!-/:-@[-`{-~–—]*|n\/?a|none|nil|unknown|tb[cd])$/i;
+const PUNCTUATION = /^[\s!-/:-@[-`{-~–—]*$/;
 /** A value from a practice system's list, such as `post_op`, was not written to be read. */
 const CODE = /^\w+_\w+$/;
 
@@ -39,7 +40,7 @@ export function makeTitle(content: Gathered, longTitle: string, cells: readonly 
   ].concat(cells.filter(hasWords), cells);
   for (const source of sources) {
     const title = source && opening(source);
-    if (title && !SAYS_NOTHING.test(title)) {
+    if (!PUNCTUATION.test(title) && !isPlaceholder(title)) {
       return title.replace(/^[a-z](?![A-Z])/, (letter) => letter.toUpperCase());
     }
   }

@@ -100,6 +100,7 @@ export const spreadsheet = {
     totals: "This row holds totals, not a case",
     repeatedHeadings: "This row repeats the headings",
     numberOnly: "This row holds only a number",
+    divider: "This row names a month or week, not a case",
     shifted:
       "This row has more cells than there are headings. Put quote marks around any cell that has a comma or semicolon in it.",
     allLeftOut: "Everything in this row is in columns that you left out",

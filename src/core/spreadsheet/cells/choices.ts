@@ -38,6 +38,6 @@ const NEUTERED: Partial<Record<Sex, Sex>> = { male: "male_neutered", female: "fe
 const SAYS_NEUTERED = /^(?:y|yes|true|1|x|neutered|spayed|castrated|desexed)$/i;
 
 /** Many sheets keep neutering in a column of its own. */
-export function withNeutering(sex: Sex | undefined, neutering = ""): Sex | undefined {
-  return (sex && SAYS_NEUTERED.test(neutering) && NEUTERED[sex]) || sex;
+export function withNeutering(sex: Sex, neutering = ""): Sex {
+  return (SAYS_NEUTERED.test(neutering) && NEUTERED[sex]) || sex;
 }

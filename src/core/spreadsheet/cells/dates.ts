@@ -31,7 +31,7 @@ function dayFrom(yearText: string, month: number, dayText: string): Day | undefi
 }
 
 /** From 1 to 12, or 0 for anything but a month's name. */
-function monthNamed(word: string): number {
+export function monthNamed(word: string): number {
   return word.length < 3 ? 0 : MONTHS.findIndex((month) => month.startsWith(word)) + 1;
 }
 
@@ -56,3 +56,5 @@ export function readDay(cell: string, order: DateOrder): Day | undefined {
     ? dayFrom(third, Number(second), first)
     : dayFrom(third, Number(first), second);
 }
+
+export const isDate = (cell: string): boolean => DATE_ORDERS.some((order) => readDay(cell, order));

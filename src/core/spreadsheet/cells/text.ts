@@ -41,6 +41,12 @@ export function readText(cell: string): string {
   return tidy(text[0] === "'" && needsApostrophe(text) ? text.slice(1) : text);
 }
 
+const PLACEHOLDER =
+  /^(?:[-–—?./_ ]+|#?n[/.]?a|n\/[dk]|none|nil|null|unknown|tb[acd]|not (?:applicable|done|known))\.?$/i;
+
+/** What people type to say that they have nothing to put in a cell. */
+export const isPlaceholder = (text: string): boolean => PLACEHOLDER.test(text);
+
 /** The lower-case words of a heading or keyword: "Wt.(KG)" and "wt_kg" both give "wt kg". */
 export function wordsOf(text: string): string {
   return text
