@@ -1,3 +1,4 @@
+import { generateCases } from "../dev/samples/generate";
 import { expect, makeCase, test } from "./app";
 
 const cases = [
@@ -150,4 +151,24 @@ test("deleting a case from Compare returns to the results", async ({ app }) => {
   await app.tap("Delete");
   await app.button("Delete", app.dialog("Delete this case?")).click();
   await expect(app.heading("No matching cases")).toBeVisible();
+});
+
+test("a long Library keeps its place behind a case, and draws few rows", async ({ app, page }) => {
+  await app.open("/library", { cases: generateCases(500) });
+  await app.text("500 cases").hover();
+  await page.mouse.wheel(0, 5000);
+  const rowUnderThumb = () =>
+    page.evaluate(() => document.elementFromPoint(200, 420).closest("main button")?.ariaLabel);
+  await expect(app.text("500 cases")).not.toBeInViewport();
+  await expect(async () => {
+    await page.mouse.wheel(0, 15);
+    await page.waitForTimeout(500);
+    expect(await rowUnderThumb()).toBeTruthy();
+  }).toPass();
+  const opened = await rowUnderThumb();
+  await page.mouse.click(200, 420);
+  await app.button("Find similar").hover();
+  expect(await page.locator('[aria-label$=" ago"]').count()).toBeLessThan(50);
+  await app.tap("Back");
+  await expect.poll(rowUnderThumb).toBe(opened);
 });
