@@ -11,5 +11,5 @@ export function lessonDay(record: Case): Day {
 /** The cases that have lessons learned, newest first. */
 export function casesWithLessons(cases: readonly Case[]): Case[] {
   const learned = cases.filter((record) => isFilled(record, "lessonsLearned"));
-  return sortByKey(learned, (record) => lessonDay(record) + record.createdAt, "descending");
+  return sortByKey(learned, (record) => lessonDay(record) + record.createdAt).reverse();
 }
