@@ -18,7 +18,7 @@ export interface Mapping {
 }
 
 /** These take one column. The others gather from as many as there are. */
-export const SINGLE_FIELDS: readonly Target[] = [
+const SINGLE_FIELDS: readonly Target[] = [
   "title",
   "dateSeen",
   "status",
