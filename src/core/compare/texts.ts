@@ -2,6 +2,7 @@ import type { Case } from "../case/case";
 import { SECTION_FIELDS } from "../case/sections";
 import type { Passage } from "../search/analysis/reader";
 import { GAP, gapOf } from "../search/analysis/token";
+import { wordList } from "../search/analysis/wordList";
 import { itemsOf } from "../search/fields";
 import { findingsIn } from "../search/findings/findings";
 import { isAbout, type Name } from "../search/findings/names";
@@ -16,7 +17,20 @@ export type TextField =
 interface Reading {
   passage: Passage;
   findings: Name[];
-  meanings: Meaning[];
+  meanings: (Meaning & { direction: number })[];
+}
+
+const RAISED = wordList("high raised elevated increased ↑");
+const LOWERED = wordList("low reduced decreased lowered ↓");
+
+/** 1 where the word before or after a finding calls it high, -1 where low, and otherwise 0. */
+function directionOf({ start, end }: Name, { tokens, words }: Passage): number {
+  const beside = [
+    start > 0 && gapOf(tokens[start - 1]!) === GAP.none ? words[start - 1]!.word : "",
+    gapOf(tokens[end - 1]!) <= GAP.label ? words[end]!.word : "",
+  ];
+  const says = (list: string[]): number => Number(beside.some((word) => list.includes(word)));
+  return says(RAISED) - says(LOWERED);
 }
 
 /** Two abdomens are nothing in common, but two tense abdomens are. */
@@ -41,7 +55,10 @@ export function sharedFindingMarker(
     if (!reading) {
       const passage = language.reader.passageOf(text);
       const findings = findingsIn(passage, language);
-      const meanings = findings.map((name) => meaningOf(passage, name, language));
+      const meanings = findings.map((name) => ({
+        ...meaningOf(passage, name, language),
+        direction: directionOf(name, passage),
+      }));
       readings.set(text, (reading = { passage, findings, meanings }));
     }
     return reading;
@@ -51,11 +68,19 @@ export function sharedFindingMarker(
     // One vet's symptom is another's history, so the presentation is compared as a whole.
     const { presentation } = SECTION_FIELDS;
     const sources = presentation.some((part) => part === field) ? presentation : [field];
-    const isInOther = meetsAnyOf(
-      sources.flatMap((source) => itemsOf(other, source)).flatMap((text) => read(text).meanings),
+    const others = sources
+      .flatMap((source) => itemsOf(other, source))
+      .flatMap((text) => read(text).meanings);
+    const meetsByDirection = new Map(
+      [-1, 0, 1].map((way) => [
+        way,
+        meetsAnyOf(others.filter(({ direction }) => direction * way >= 0)),
+      ]),
     );
     const { passage, findings, meanings } = read(own[field]);
-    const shared = findings.filter((_, i) => isInOther(meanings[i]!));
+    const shared = findings.filter((_, i) =>
+      meetsByDirection.get(meanings[i]!.direction)!(meanings[i]!),
+    );
     return runsOf(passage, withoutLoneBodyParts(shared, passage));
   };
 }

@@ -9,8 +9,8 @@ import { runsOf, wordingOf } from "../search/snippets/runs";
 import type { TextRun } from "../search/types";
 import type { SynonymGroup } from "../synonyms/group";
 
-/** Inside a longer name only a technical word tells: "cardiomyopathy", not the "cough" of a kennel. */
-const SHORTEST_TELLING_PART = 9;
+/** Inside a longer name, a lesion or a technical word tells, but not the "cough" of a kennel. */
+const SHORTEST_TECHNICAL_WORD = 8;
 const FEWEST_INITIALS = 3;
 
 function isHarmless(diagnosis: Passage, name: Name, language: Language): boolean {
@@ -31,8 +31,11 @@ function tellingWords(diagnosis: Passage, names: Name[], language: Language): st
       .map(({ word }) => language.reader.passageOf(word))
       .filter((part) => {
         const [alone] = namesIn(part.tokens, language);
-        const isVague = !alone || isAbout(alone, "general") || isHarmless(part, alone, language);
-        return part.text.length >= SHORTEST_TELLING_PART && !isVague;
+        if (!alone || isAbout(alone, "general") || isHarmless(part, alone, language)) return false;
+        return (
+          part.text.length >= SHORTEST_TECHNICAL_WORD ||
+          isAbout(alone, "injuries", "tumours", "infections")
+        );
       })
       .map((part) => part.text);
   });

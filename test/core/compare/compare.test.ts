@@ -72,6 +72,12 @@ test("denied, normal and routine words are not findings", () => {
   expect(exams(left, right)).toEqual([left, right]);
 });
 
+test("a value that is high in one case and low in the other is not shared", () => {
+  expect(exams("ALT high, raised urea", "ALT low, urea elevated")[0]).toBe(
+    "ALT high, [raised urea]",
+  );
+});
+
 test("a finding in the history meets the other case's symptom", () => {
   const compared = compare({ history: "Threw up twice" }, { symptoms: ["Vomiting"] });
   expect(written(compared[1].left)).toBe("[Threw up] twice");

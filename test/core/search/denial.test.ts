@@ -25,6 +25,8 @@ test.each([
   ["cough", "Cough: no"],
   ["fleas", "fleas not seen"],
   ["murmur", "murmur not heard today"],
+  ["seizure", "Seizure-free for a year"],
+  ["pain", "pain free"],
   ["seizure", "free of seizures"],
   ["giardia", "negative for Giardia"],
   ["FeLV", "FeLV/FIV -ve"],
@@ -52,6 +54,7 @@ test.each([
   ["inappetence", "not eating"],
   ["weight bearing", "non-weight-bearing"],
   ["lame", "non-weight-bearing lame"],
+  ["urine", "urine free catch"],
   ["rods", "gram negative rods"],
 ])("%s is a finding in: %s", (query, note) => {
   expect(markOn(query, note)).toBe("match");

@@ -43,6 +43,11 @@ test("a sparse case falls back to its title and complaint", () => {
   expect(similarQuery({ title: "Recheck" })).toBe("Recheck");
 });
 
+test("narrative words and a title's number are left out", () => {
+  const examFindings = "Long talk about their holiday and moving abroad in the spring";
+  expect(similarQuery({ title: "Consultation 112", examFindings })).toBe("Consultation");
+});
+
 test("a quote mark in a chip does not become a phrase", () => {
   expect(similarQuery({ symptoms: ['2" wound', '"Sad" face'] })).toBe("2 wound, Sad face");
 });

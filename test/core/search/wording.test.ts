@@ -16,6 +16,8 @@ test.each([
   ["x ray", "X-rays booked"],
   ["T3-L3", "T3-L3 myelopathy"],
   ["3/6", "grade 3/6 murmur"],
+  ["3/6", "grade III/VI murmur"],
+  ["GDV", "gastric dilatation and volvulus"],
   ["39.5", "T39.5C"],
   ["T4", "low T4"],
   ["K", "K+ 7.9"],

@@ -17,6 +17,8 @@ test.each([
   ["Gastric foreign body", "Body condition good. Owner fears an [FB]."],
   ["GDV", "🐕 Café dog, query [gastric dilatation-volvulus]"],
   ["Sudden acquired retinal degeneration", "Referred as [SARD]."],
+  ["Cat bite abscess", "[Abscess] on the face from a cat [bite]."],
+  ["GDV", "Suspected [gastric dilatation and volvulus]."],
   ["Diabetes mellitus", "A known [diabetic]."],
 ])("%s is hidden in: %s", (diagnosis, expected) => {
   expect(masked(diagnosis, expected.replace(/[[\]]/g, ""))).toBe(expected);

@@ -9,6 +9,7 @@ export interface Piece {
 /** The initials of vomiting, diarrhoea, coughing and sneezing. */
 const INITIAL = /^(?:[vdcs]|sn)$/;
 const ALL_FOUR_INITIALS = /^(?!.*(.).*\1)[vdcs]{4}$/;
+const NUMERALS = ["i", "ii", "iii", "iv", "v", "vi"];
 const JOINER = /^[-+/\\&,]+$/;
 const SIGN_AT_END = /[-−–+]$/;
 
@@ -21,6 +22,17 @@ function readResults(pieces: Piece[]): void {
     piece.start -= 1;
     before.after = before.after.slice(0, -1);
   });
+}
+
+/** The grade "III/VI" becomes "3/6". "I/V" is intravenous. */
+function readGrades(pieces: Piece[]): void {
+  for (let i = 1; i + 1 < pieces.length; i++) {
+    if (pieces[i]!.after !== "/") continue;
+    const grade = NUMERALS.indexOf(pieces[i]!.word) + 1;
+    const scale = NUMERALS.indexOf(pieces[i + 1]!.word) + 1;
+    if (grade === 0 || scale < grade || (grade === 1 && scale === 5)) continue;
+    pieces.splice(i, 2, { ...pieces[i + 1]!, word: `${grade}/${scale}`, start: pieces[i]!.start });
+  }
 }
 
 /** "VDCS" and "VD+" are lists of initials. A bare "VD" is a radiographic view. */
@@ -77,6 +89,7 @@ function readSigns(pieces: Piece[]): void {
 /** Rewrites the shorthand whose meaning lies in its punctuation. */
 export function readShorthand(pieces: Piece[]): Piece[] {
   readResults(pieces);
+  readGrades(pieces);
   const split = pieces.flatMap(splitInitials);
   readSigns(split);
   return split;

@@ -69,6 +69,14 @@ function isPassive(tokens: Int32Array, verb: number, nextStem: string): boolean 
   return !runsOn(tokens, verb) || ["today", "on", "at", "by"].includes(nextStem);
 }
 
+/** "Free of pain" and "pain free" deny, but "abdomen free fluid" does not. */
+function applyFree(tokens: Int32Array, cue: number, next: string): void {
+  if (next === "of" || next === "from") denyAfter(tokens, cue, REACH.no);
+  else if (!next || next === "today" || roleOf(tokens[cue + 1]!) !== ROLE.content) {
+    markBefore(tokens, cue, STANCE.denied);
+  }
+}
+
 function applyCue(tokens: Int32Array, cue: number, vocabulary: Vocabulary): void {
   const stemAt = (at: number): string => vocabulary.stemOf(termOf(tokens[at] ?? 0));
   const next = runsOn(tokens, cue) ? stemAt(cue + 1) : "";
@@ -102,8 +110,7 @@ function applyCue(tokens: Int32Array, cue: number, vocabulary: Vocabulary): void
       return supposeAfter(tokens, cue);
     default:
       if (stemAt(cue) === "rule" && next === "out") markBefore(tokens, cue, STANCE.denied);
-      else if (stemAt(cue) === stem("free") && /^(?:of|from)$/.test(next))
-        denyAfter(tokens, cue, REACH.no);
+      else if (stemAt(cue) === stem("free")) applyFree(tokens, cue, next);
       else if (stemAt(cue) === "case" && previous === "in") supposeAfter(tokens, cue);
       else if (SUPPOSING.test(`${stemAt(cue)} ${next}`)) supposeAfter(tokens, cue + 1);
   }

@@ -22,6 +22,7 @@ const WEIGHT_BY_TOPIC: Partial<Record<Concept["topic"], number>> = {
   procedures: 0.05,
   species: 0,
 };
+const LONGEST_JOTTING = 5;
 const WEIGHT_OF_UNLISTED = 0.2;
 const CLINICAL_ENDING =
   /...(?:itis|os[ie]s|otic|omas?|pathy|emi[ac]|uri[ac]|pno?e(?:a|ic)|cardi[ac]|megaly|algia)$/;
@@ -49,6 +50,15 @@ function weightOf(
   if (CLINICAL_ENDING.test(word)) return 1;
   // A word that no other case uses can find nothing.
   return index.casesWith(term) > 1 ? WEIGHT_OF_UNLISTED : WEIGHT_OF_UNLISTED / 2;
+}
+
+/** Findings are jotted in a few words. An unlisted word in a longer clause is mostly narrative. */
+function isJotted({ start, end }: Name, { tokens }: Passage): boolean {
+  let first = start;
+  let last = end - 1;
+  while (first > 0 && gapOf(tokens[first - 1]!) < GAP.comma) first--;
+  while (gapOf(tokens[last]!) < GAP.comma) last++;
+  return last - first < LONGEST_JOTTING;
 }
 
 /** "Tense" and "abdomen" read better as the "tense caudal abdomen" that they were. */
@@ -82,13 +92,15 @@ export function keyTermsOf(
   for (const name of findings) {
     const [concept] = conceptsOf(name, passage, index);
     const term = termOf(passage.tokens[name.start]!);
+    const { word } = passage.words[name.start]!;
+    if (!concept && !CLINICAL_ENDING.test(word) && !isJotted(name, passage)) continue;
     const earlier = candidates.get(concept ?? term);
     if (earlier) {
       earlier.mentions++;
       continue;
     }
     const headStart = 1 + (2 * OPENING) / (OPENING + name.start);
-    const weight = headStart * weightOf(passage.words[name.start]!.word, term, concept, index);
+    const weight = headStart * weightOf(word, term, concept, index);
     if (weight > 0) candidates.set(concept ?? term, { name, weight, mentions: 1 });
   }
 

@@ -31,7 +31,9 @@ const ROUTINE = `owner client patient pet mr mrs name report say think thought f
   palpate auscultation ausc rate rhythm temperature temp rr crt mm mms mucous membrane
   colour bcs body score weight wt kg mg ml cm bpm dude eddu eduf edud ddue qar ini vet nurse cost
   estimate insurance food diet feed water actually generally especially definitely initially through
-  between near along within per via my me you your sure unsure know cause result sample test`;
+  between near along within per via my me you your sure unsure know cause result sample test high low
+  chat keen pleased cover maintenance jan feb mar apr jun jul aug sep sept oct nov dec january
+  february march april june july august september october november december`;
 
 const stemsOf = (words: string): Set<string> =>
   new Set(wordList(words).map((word) => stem(respell(word))));

@@ -9,6 +9,8 @@ import { namesIn } from "./names";
 
 /** With no diagnosis or symptom to lead the search, lesser findings only blur it. */
 const SHARE_WITHOUT_CHIPS = 0.4;
+/** The "112" of "Consultation 112" says nothing about the case. */
+const BARE_NUMBER = / #?\d+(?= |$)/g;
 
 /** "Diarrhoea" for "D+", so that cases which use the usual name count in full. */
 function usualNamesFor(terms: readonly string[], language: Language): string[] {
@@ -31,7 +33,7 @@ export function similarQuery(record: Case, index: CaseIndex): string {
     terms.unshift(...keyTermsOf(`${record.title}\n${record.complaint}`, terms, index, 0));
   }
   if (terms.length === 0) terms.push(...keyTermsOf(record.history, [], index, share));
-  if (terms.length === 0) terms.push(record.title, record.complaint);
+  if (terms.length === 0) terms.push(record.title.replace(BARE_NUMBER, ""), record.complaint);
 
   // A quote would make a phrase compulsory, and a "no" would run on over commas.
   const plain = uniqueChips(terms.map((term) => term.replace(QUOTE_MARKS, "").trim())).filter(
