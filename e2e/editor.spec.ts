@@ -130,10 +130,10 @@ test("a failed Save opens the section at fault and goes to its field", async ({ 
 
 test("a double tap on New case or Save acts once", async ({ app }) => {
   await app.open("/", { cases: [makeCase({ title: "Earlier" })] });
-  await app.button("New case").dblclick({ delay: 60 });
+  await app.button("New case").dblclick();
   await expect(app.text("Title is required")).toHaveCount(0);
   await app.field("Title").fill("Once");
-  await app.button("Save").dblclick({ delay: 60 });
+  await app.button("Save").dblclick();
   await expect(app.heading("Once")).toBeVisible();
   await app.tap("Back");
   await expect.poll(app.rowTitles).toEqual(["Once", "Earlier"]);

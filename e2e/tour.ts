@@ -29,7 +29,12 @@ export const TOUR = {
 
   async "Home and the Library"({ app, page, cases, stop }) {
     const prepare = (notebook) => notebook.saveDraft(null, formOf(cases[0]));
-    await app.open("/", { cases, prepare, entries: [["case:broken", "{"]] });
+    const entries = [
+      ["case:broken", "{"],
+      ["unexported", '{"changes":25,"dismissed":0}'],
+    ];
+    await app.open("/", { cases, prepare, entries });
+    await app.button("Not now").waitFor();
     await stop("Home", app.button("Save the text"));
     await app.tap("Discard draft");
     await stop("discard a draft", app.dialog("Discard this draft?"));
@@ -73,6 +78,15 @@ export const TOUR = {
     await app.tap("Settings");
     await app.tap(/^Recently deleted/);
     await stop("recently deleted", app.rows());
+  },
+
+  async recovery({ app, page, cases, stop }) {
+    await app.open("/", { cases });
+    await app.button(/^\d+ Closed/).waitFor();
+    // Any fault while drawing will do.
+    await page.evaluate(() => (Date.parse = undefined));
+    await app.tap("Library");
+    await stop("recovery", app.heading("Something went wrong"));
   },
 
   async "the editor"({ app, cases, stop }) {
