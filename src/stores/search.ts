@@ -20,7 +20,8 @@ export type SearchStore = StoreApi<SearchState>;
 export function createSearchStore(notebook: Notebook): SearchStore {
   const engine = createSearchEngine();
   const store = createStore<SearchState>(() => ({ current: null, progress: 0 }));
-  let seen: NotebookState | undefined;
+  /** Unset until the notebook has loaded and its cases are queued. */
+  let groups: NotebookState["synonymGroups"] | undefined;
   let indexing = false;
 
   async function catchUp(): Promise<void> {
@@ -33,17 +34,17 @@ export function createSearchStore(notebook: Notebook): SearchStore {
   }
 
   function follow(state: NotebookState): void {
-    if (!state.loaded || state.synonymGroups === seen?.synonymGroups) return;
-    if (!seen) for (const record of state.cases) engine.put(record);
-    engine.setUserSynonyms(state.synonymGroups);
-    seen = state;
+    if (!state.loaded || state.synonymGroups === groups) return;
+    if (!groups) for (const record of state.cases) engine.put(record);
+    groups = state.synonymGroups;
+    engine.setUserSynonyms(groups);
     void catchUp();
   }
 
   follow(notebook.getState());
   notebook.subscribe(follow);
   notebook.onCaseChange((id, record) => {
-    if (!seen) return;
+    if (!groups) return;
     if (record) engine.put(record);
     else engine.remove(id);
     void catchUp();

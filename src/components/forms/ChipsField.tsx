@@ -9,8 +9,7 @@ import { Badge, Tappable } from "../ui";
 import { BareInput, type InputProps } from "./BareInput";
 import { Field, outlineClasses, type FieldProps } from "./Field";
 
-interface ChipsFieldProps
-  extends FieldProps, Pick<InputProps, "ref" | "autoFocus" | "autoCapitalize"> {
+interface ChipsFieldProps extends FieldProps, Pick<InputProps, "ref" | "autoCapitalize"> {
   chips: string[];
   /** What is typed but not yet a chip. The owner keeps it, so that saving can't lose it. */
   text: string;

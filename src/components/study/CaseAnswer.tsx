@@ -17,7 +17,7 @@ export function CaseAnswer({ record }: { record: Case }): ReactNode {
   return (
     <>
       <Card>
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row gap-3">
           <SpeciesPicture species={record.species} />
           <View className="flex-1">
             <Heading variant="meta">{t("study.yourNotes")}</Heading>
