@@ -1,5 +1,5 @@
-import { Redirect } from "expo-router";
 import Eye from "lucide-react-native/icons/eye";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,10 +11,25 @@ import { useWrite } from "@/hooks/useWrite";
 import { useNotebook } from "@/stores/notebook";
 
 import { Header, Screen, ScrollBody } from "../layout";
-import { Button, LiveText, ProgressBar } from "../ui";
+import { Button, EmptyState, LiveText, ProgressBar } from "../ui";
 import { CaseAnswer } from "./CaseAnswer";
 import { CasePuzzle } from "./CasePuzzle";
 import { RoundSummary, type Answered } from "./RoundSummary";
+
+function NothingToStudy(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header closes title={t("study.title")} />}>
+      <ScrollBody>
+        <EmptyState
+          icon={GraduationCap}
+          title={t("study.empty.title")}
+          message={t("study.empty.message")}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
 
 export function StudyRound({ filter }: { filter: CaseFilter }): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +51,7 @@ export function StudyRound({ filter }: { filter: CaseFilter }): ReactNode {
   }
 
   const record = round[position];
-  if (round.length === 0) return <Redirect href="/study" />;
+  if (round.length === 0) return <NothingToStudy />;
   if (!record) return <RoundSummary answers={answers} />;
 
   const side = `${position}:${revealed}`;
