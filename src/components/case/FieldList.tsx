@@ -3,7 +3,7 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CHIP_FIELDS, type CaseContent, type CaseField, type ChipField } from "@/core/case/case";
+import { isChipField, type CaseContent, type CaseField, type ChipField } from "@/core/case/case";
 import { isFilled } from "@/core/case/sections";
 import { fieldText } from "@/i18n/caseText";
 
@@ -64,7 +64,7 @@ export function FieldList(props: FieldListProps): ReactNode {
 
   function entry(field: CaseField): ReactNode {
     if (field === "diagnostics") return <Fragment key={field}>{tests()}</Fragment>;
-    const chipField = CHIP_FIELDS.find((name) => name === field);
+    const chipField = isChipField(field) && field;
     const spacing = chipField && chipActions?.[chipField] ? "-my-1.5 gap-x-1.5" : "gap-1.5";
     return (
       <Entry key={field} label={t(`cases.field.${field}`)}>

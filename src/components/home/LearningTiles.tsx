@@ -6,7 +6,7 @@ import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { dueCases } from "@/core/study/round";
+import { scheduledCases } from "@/core/study/round";
 import { useNow } from "@/hooks/useNow";
 import { useOpen } from "@/hooks/useOpen";
 import { useNotebookState } from "@/stores/notebook";
@@ -47,7 +47,7 @@ export function LearningTiles(): ReactNode {
   const now = useNow();
   const cases = useNotebookState((state) => state.cases);
   const study = useNotebookState((state) => state.study);
-  const due = useMemo(() => dueCases(cases, study, now).length, [cases, study, now]);
+  const due = useMemo(() => scheduledCases(cases, study, now).due.length, [cases, study, now]);
   return (
     <View className="flex-row flex-wrap gap-2">
       <Tile

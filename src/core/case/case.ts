@@ -9,6 +9,10 @@ export type Sex = (typeof SEXES)[number];
 export const CHIP_FIELDS = ["symptoms", "diagnoses", "differentials", "tags"] as const;
 export type ChipField = (typeof CHIP_FIELDS)[number];
 
+export function isChipField(field: string): field is ChipField {
+  return CHIP_FIELDS.some((name) => name === field);
+}
+
 export interface DiagnosticTest {
   id: string;
   name: string;

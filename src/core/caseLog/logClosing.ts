@@ -1,6 +1,6 @@
 import type { Case } from "../case/case";
 import { shorten } from "../case/limits";
-import { tally } from "../library/tally";
+import { countBySpecies } from "../library/tally";
 import { escapeHtml } from "./html";
 
 export interface ClosingWords {
@@ -31,11 +31,11 @@ export function closingOf(
   cases: readonly Case[],
   words: ClosingWords,
 ): { html: string; height: number } {
-  const species = tally(cases, "species");
-  const unrecorded = species.reduce((left, { count }) => left - count, cases.length);
   const totals = [
-    ...species,
-    ...(unrecorded > 0 ? [{ label: words.noSpecies, count: unrecorded }] : []),
+    ...countBySpecies(cases).map(({ label, count }) => ({
+      label: label || words.noSpecies,
+      count,
+    })),
     { label: words.total, count: cases.length },
   ].map(
     ({ label, count }) =>

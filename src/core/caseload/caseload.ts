@@ -1,7 +1,7 @@
 import type { Case } from "../case/case";
 import type { Day } from "../case/day";
 import { filterCases } from "../library/filter";
-import { tally, type Tally } from "../library/tally";
+import { countBySpecies, tally, type Tally } from "../library/tally";
 import type { DayRange } from "./period";
 import { timelineOf, type Timeline } from "./timeline";
 
@@ -10,20 +10,18 @@ export interface Caseload {
   /** In the whole notebook. They belong to no period but all time. */
   undated: number;
   timeline: Timeline;
-  /** Named as the filter parts that open their cases. Cases with no species come last, unnamed. */
+  /** Named as the filter parts that open their cases. */
   rankings: Record<"species" | "diagnosis" | "tag", readonly Tally[]>;
 }
 
 export function caseloadOf(all: readonly Case[], range: DayRange, today: Day): Caseload {
   const cases = filterCases(all, range);
-  const species = tally(cases, "species");
-  const unnamed = species.reduce((rest, { count }) => rest - count, cases.length);
   return {
     total: cases.length,
     undated: all.filter((record) => record.dateSeen === null).length,
     timeline: timelineOf(cases, range, today),
     rankings: {
-      species: unnamed > 0 ? [...species, { key: "", label: "", count: unnamed }] : species,
+      species: countBySpecies(cases),
       diagnosis: tally(cases, "diagnoses"),
       tag: tally(cases, "tags"),
     },

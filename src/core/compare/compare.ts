@@ -1,4 +1,4 @@
-import { CHIP_FIELDS, type Case, type ChipField } from "../case/case";
+import { isChipField, type Case, type ChipField } from "../case/case";
 import { isFilled, SECTION_FIELDS } from "../case/sections";
 import { languageFor } from "../search/language";
 import type { TextRun } from "../search/types";
@@ -19,9 +19,6 @@ export type ComparisonRow =
       inCommon: number;
     }
   | { kind: "tests"; field: "diagnostics"; tests: ComparedTest[] };
-
-const isChipField = (field: string): field is ChipField =>
-  CHIP_FIELDS.some((chip) => chip === field);
 
 /** A row for each clinical field that either case fills, in the editor's order. */
 export function compareCases(

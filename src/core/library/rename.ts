@@ -1,6 +1,7 @@
 import { keyOf, type Case } from "../case/case";
 import { uniqueChips } from "../case/chips";
 import { checkContent, type CaseProblem } from "../case/rules";
+import { instantAfter } from "../notebook/storedCase";
 
 export type RenamedField = "species" | "tags";
 
@@ -24,7 +25,7 @@ export function renamedCases(
   const changes = (name: string): boolean => name !== to && keys.includes(keyOf(name));
   const touched = (record: Case): Case => ({
     ...record,
-    updatedAt: new Date(Date.parse(record.updatedAt) + 1).toISOString(),
+    updatedAt: instantAfter(record.updatedAt, new Date(record.updatedAt)),
   });
   if (field === "species") {
     return cases

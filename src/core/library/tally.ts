@@ -39,6 +39,13 @@ function countValues(cases: readonly Case[], field: TallyField): readonly Tally[
 /** The distinct values in use in one field, most used first. Blank values are left out. */
 export const tally = memoised(countValues);
 
+/** Every case under its species. Those with none come last, under an empty name. */
+export function countBySpecies(cases: readonly Case[]): readonly Tally[] {
+  const named = tally(cases, "species");
+  const unnamed = named.reduce((rest, { count }) => rest - count, cases.length);
+  return unnamed > 0 ? [...named, { key: "", label: "", count: unnamed }] : named;
+}
+
 export function countByStatus(cases: readonly Case[]): Record<Status, number> {
   const counts = { open: 0, follow_up: 0, closed: 0 };
   for (const record of cases) counts[record.status] += 1;

@@ -1,6 +1,5 @@
-import { blankContent, type Case, type CaseContent, type CaseField } from "../case/case";
-
-const FIELDS = Object.keys(blankContent()) as CaseField[];
+import type { Case, CaseContent, CaseField } from "../case/case";
+import { FIELD_ORDER } from "../case/sections";
 
 function fieldJson(content: CaseContent, field: CaseField): string {
   if (field !== "diagnostics") return JSON.stringify(content[field]);
@@ -13,15 +12,15 @@ function differIn(a: CaseContent, b: CaseContent, field: CaseField): boolean {
 
 /** What a case says, without its ids and timestamps. */
 export function contentText(content: CaseContent): string {
-  return FIELDS.map((field) => fieldJson(content, field)).join();
+  return FIELD_ORDER.map((field) => fieldJson(content, field)).join();
 }
 
 export function differingFields(a: CaseContent, b: CaseContent): CaseField[] {
-  return FIELDS.filter((field) => differIn(a, b, field));
+  return FIELD_ORDER.filter((field) => differIn(a, b, field));
 }
 
 export function sameContent(a: CaseContent, b: CaseContent): boolean {
-  return !FIELDS.some((field) => differIn(a, b, field));
+  return !FIELD_ORDER.some((field) => differIn(a, b, field));
 }
 
 /** A backup edited by hand keeps its `updatedAt`, so that alone does not tell versions apart. */

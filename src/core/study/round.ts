@@ -14,25 +14,24 @@ function canStudy(record: Case): boolean {
   return record.diagnoses.length > 0 && CLUES.some((field) => isFilled(record, field));
 }
 
-/** Longest overdue first. A case is due for the whole of its day, whenever it was last studied. */
-export function dueCases(cases: readonly Case[], progress: ProgressById, now: number): Case[] {
-  if (progress.size === 0) return [];
-  const tonight = endOfDay(now).getTime();
-  return scheduled(cases, progress)
-    .filter(({ dueAt }) => dueAt <= tonight)
-    .map(({ record }) => record);
-}
-
-function scheduled(
+/** The cases studied before, soonest due first. A case is due for the whole of its day. */
+export function scheduledCases(
   cases: readonly Case[],
   progress: ProgressById,
-): { record: Case; dueAt: number }[] {
+  now: number,
+): Record<"due" | "later", Case[]> {
   const entries = [];
-  for (const record of cases) {
+  for (const record of progress.size > 0 ? cases : []) {
     const known = progress.get(record.id);
     if (known && canStudy(record)) entries.push({ record, dueAt: Date.parse(known.dueAt) });
   }
-  return entries.sort((a, b) => a.dueAt - b.dueAt);
+  const tonight = endOfDay(now).getTime();
+  const due: Case[] = [];
+  const later: Case[] = [];
+  for (const { record, dueAt } of entries.sort((a, b) => a.dueAt - b.dueAt)) {
+    (dueAt <= tonight ? due : later).push(record);
+  }
+  return { due, later };
 }
 
 export interface StudyPlan {
@@ -44,12 +43,9 @@ export interface StudyPlan {
 }
 
 export function planStudy(cases: readonly Case[], progress: ProgressById, now: number): StudyPlan {
-  const due = dueCases(cases, progress, now);
+  const { due, later } = scheduledCases(cases, progress, now);
   // Oldest first: a case logged this morning is no test of memory.
   const unseen = cases.filter((record) => !progress.has(record.id) && canStudy(record)).reverse();
-  const later = scheduled(cases, progress)
-    .slice(due.length)
-    .map(({ record }) => record);
   const waiting = due.concat(unseen);
   return {
     due: due.length,
